@@ -1,0 +1,38 @@
+export interface RecorderStatus {
+  /** False once the system has interrupted the recording. */
+  isRecording: boolean;
+  durationMs: number;
+  /** The input level in dBFS, from -160 (silence) to 0. Absent when not measured. */
+  levelDb?: number;
+}
+
+export interface RecordingFile {
+  uri: string;
+  contentType: string;
+}
+
+export interface ActiveRecorder {
+  getStatus(): RecorderStatus;
+  /** Ends the recording and releases the microphone. Call it exactly once. */
+  stop(): Promise<RecordingFile>;
+}
+
+export interface PlaybackStatus {
+  isPlaying: boolean;
+  positionMs: number;
+}
+
+export interface Player {
+  play(): void;
+  pause(): void;
+  release(): void;
+}
+
+export interface AudioService {
+  /** Shows the system prompt if necessary, and resolves to true when granted. */
+  requestMicrophonePermission(): Promise<boolean>;
+  startRecording(maxDurationMs: number): Promise<ActiveRecorder>;
+  readRecording(uri: string): Promise<ArrayBuffer>;
+  removeRecording(uri: string): Promise<void>;
+  createPlayer(uri: string, onStatusChange: (status: PlaybackStatus) => void): Player;
+}
