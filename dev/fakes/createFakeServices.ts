@@ -55,7 +55,6 @@ export function createFakeServices(initialSettings: Partial<StandInSettings> = {
     tokenStorage: createFakeTokenStorage(),
     network: createFakeNetwork(),
     lifecycle: createFakeLifecycle(),
-    createId: (): string => crypto.randomUUID(),
     createBilling: (client: AxiosInstance) => createFakeBilling(client, getSettings),
     reminders: createFakeReminders(getSettings),
     widget: createFakeWidget(),

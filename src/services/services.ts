@@ -26,8 +26,6 @@ export interface Services {
   tokenStorage: TokenStorage;
   network: Network;
   lifecycle: AppLifecycle;
-  /** Returns a random (version 4) UUID in lower case. */
-  createId: () => string;
   /** A factory, because billing calls the server with the session's HTTP client. */
   createBilling: (client: AxiosInstance) => Billing;
   reminders: Reminders;
