@@ -1,0 +1,28 @@
+const PLATFORM_INDEPENDENT_DIRECTORIES = '<rootDir>/src/(api|domain|export|store|sync)/';
+
+const sharedOptions = {
+  roots: ['<rootDir>'],
+  modulePathIgnorePatterns: ['<rootDir>/(server|e2e|dev/dist|dev/package.json)'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@bittingz|gifted-charts-core|standard-navigation|uuid))',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedOptions, preset: 'jest-expo/ios' },
+    {
+      ...sharedOptions,
+      preset: 'jest-expo/android',
+      testPathIgnorePatterns: ['/node_modules/', PLATFORM_INDEPENDENT_DIRECTORIES],
+    },
+  ],
+};
