@@ -1,0 +1,75 @@
+import { scalePortionText } from './portionText';
+import type { MealItem } from './records';
+
+/** The fields of an item that change with its size. */
+export type ItemAmounts = Omit<MealItem, 'id' | 'name'>;
+type Nutrients = Omit<ItemAmounts, 'portionText' | 'grams'>;
+
+/**
+ * An item's amounts during editing. `current` is always derived from `baseline`, so that
+ * intermediate values, such as 0 g while typing, lose nothing.
+ */
+export interface PortionEdit {
+  baseline: ItemAmounts;
+  /** The product of the multipliers applied to `baseline`. */
+  factor: number;
+  current: ItemAmounts;
+  /** A portion text that the user typed already describes the new size. */
+  isPortionTextTyped: boolean;
+  languageTag: string;
+}
+
+// Rounds away floating-point noise: 0.7 * 1.5 is 1.0499999999999998.
+const multiplyAmount = (amount: number, factor: number) =>
+  factor === 1 ? amount : Math.round(amount * factor * 1e4) / 1e4;
+
+export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
+  return {
+    kcal: multiplyAmount(nutrients.kcal, factor),
+    proteinG: multiplyAmount(nutrients.proteinG, factor),
+    carbsG: multiplyAmount(nutrients.carbsG, factor),
+    fatG: multiplyAmount(nutrients.fatG, factor),
+  };
+}
+
+function scaleAmounts(amounts: ItemAmounts, factor: number, languageTag: string) {
+  return {
+    ...scaleNutrients(amounts, factor),
+    portionText: scalePortionText(amounts.portionText, factor, languageTag),
+    grams: amounts.grams && multiplyAmount(amounts.grams, factor),
+  };
+}
+
+export function startPortionEdit(amounts: ItemAmounts, languageTag: string): PortionEdit {
+  const current = scaleAmounts(amounts, 1, languageTag);
+  return { baseline: current, factor: 1, current, isPortionTextTyped: false, languageTag };
+}
+
+/** Scales to `grams`. Without grams on either side, only the grams change. */
+export function changeGrams(edit: PortionEdit, grams: number | undefined): PortionEdit {
+  const { baseline, factor, languageTag } = edit;
+  const nextFactor = baseline.grams && grams !== undefined ? grams / baseline.grams : factor;
+  const current = { ...scaleAmounts(baseline, nextFactor, languageTag), grams };
+  if (edit.isPortionTextTyped) current.portionText = edit.current.portionText;
+  return { ...edit, current };
+}
+
+/** Sets typed `changes` without scaling; later scaling starts from the result. */
+export function changeAmounts(
+  edit: PortionEdit,
+  changes: Partial<Omit<ItemAmounts, 'grams'>>,
+): PortionEdit {
+  return {
+    ...startPortionEdit({ ...edit.current, ...changes }, edit.languageTag),
+    isPortionTextTyped: edit.isPortionTextTyped || 'portionText' in changes,
+  };
+}
+
+export function multiplyPortion(edit: PortionEdit, multiplier: number): PortionEdit {
+  const { languageTag } = edit;
+  const hasTypedGrams =
+    edit.current.grams !== scaleAmounts(edit.baseline, edit.factor, languageTag).grams;
+  const start = hasTypedGrams ? changeAmounts(edit, {}) : edit;
+  const factor = start.factor * multiplier;
+  return { ...start, factor, current: scaleAmounts(start.baseline, factor, languageTag) };
+}
