@@ -1,9 +1,9 @@
+import { scaleNutrients } from './nutrition';
 import { scalePortionText } from './portionText';
 import type { MealItem } from './records';
 
 /** The fields of an item that change with its size. */
 export type ItemAmounts = Omit<MealItem, 'id' | 'name'>;
-type Nutrients = Omit<ItemAmounts, 'portionText' | 'grams'>;
 
 /**
  * An item's amounts during editing. `current` is always derived from `baseline`, so that
@@ -19,24 +19,11 @@ export interface PortionEdit {
   languageTag: string;
 }
 
-// Rounds away floating-point noise: 0.7 * 1.5 is 1.0499999999999998.
-const multiplyAmount = (amount: number, factor: number) =>
-  factor === 1 ? amount : Math.round(amount * factor * 1e4) / 1e4;
-
-export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients {
-  return {
-    kcal: multiplyAmount(nutrients.kcal, factor),
-    proteinG: multiplyAmount(nutrients.proteinG, factor),
-    carbsG: multiplyAmount(nutrients.carbsG, factor),
-    fatG: multiplyAmount(nutrients.fatG, factor),
-  };
-}
-
 function scaleAmounts(amounts: ItemAmounts, factor: number, languageTag: string) {
   return {
     ...scaleNutrients(amounts, factor),
     portionText: scalePortionText(amounts.portionText, factor, languageTag),
-    grams: amounts.grams && multiplyAmount(amounts.grams, factor),
+    grams: amounts.grams && amounts.grams * factor,
   };
 }
 
