@@ -1,0 +1,84 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
+import { FormScrollView } from './FormScrollView';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Drawn behind everything, edge to edge. */
+  background?: ReactNode;
+  /** Pass false when the children are a list that scrolls and pads itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The bottom padding that lets the last row of a tab clear the raised Add button. */
+export const TAB_CONTENT_INSET = 32;
+
+export function Screen({
+  header,
+  footer,
+  background,
+  isScrollable = true,
+  children,
+}: ScreenProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInTab ? 0 : insets.bottom;
+  return (
+    <View style={styles.screen}>
+      <LinearGradient colors={[colors.backgroundTop, colors.background]} style={styles.top} />
+      {background}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}
+      >
+        <View style={{ height: insets.top }} />
+        {header}
+        {isScrollable ? (
+          <FormScrollView
+            style={styles.fill}
+            contentStyle={[styles.content, isInTab && styles.tabContent]}
+          >
+            {children}
+          </FormScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+        <View style={{ height: bottomInset }} />
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  top: { position: 'absolute', top: 0, left: 0, right: 0, height: '30%' },
+  fill: { flex: 1 },
+  content: {
+    gap: spacing.block,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+  tabContent: { paddingBottom: TAB_CONTENT_INSET },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));

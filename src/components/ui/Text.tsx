@@ -1,0 +1,47 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { createStyles } from '../../theme/createStyles';
+import type { ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/theme';
+import { typography, type TextVariant } from '../../theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export const MAX_FONT_SCALE = 2;
+const MAX_LARGE_FONT_SCALE = 1.3;
+const LARGE_FONT_SIZE = 28;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      {...props}
+    />
+  );
+}
+
+/** Text whose digits have equal widths, so that figures align and do not shift. */
+export function NumberText({ style, ...props }: TextProps) {
+  const styles = useStyles();
+  return <Text style={[styles.tabular, style]} {...props} />;
+}
+
+const useStyles = createStyles(() => ({
+  ...typography,
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+}));

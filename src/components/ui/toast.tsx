@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { getErrorText } from '../../i18n/errors';
+import { createStyles } from '../../theme/createStyles';
+import { radii, spacing } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+interface ToastContent {
+  message: string;
+  tone?: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+// Clears the tab bar with its raised button, and a screen's main button.
+const BOTTOM_OFFSET = 88;
+
+export function showToast(content: ToastContent): void {
+  const needsAttention = content.action !== undefined || content.tone === 'error';
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorText(error), tone: 'error' });
+}
+
+function ToastMessage({ message, tone = 'success', action }: ToastContent) {
+  const styles = useStyles();
+  useAnnouncement(message);
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon
+        name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+        color={tone === 'success' ? 'primary' : 'danger'}
+        size={22}
+      />
+      <Text variant="bodyStrong" numberOfLines={4} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  // The library keeps a hidden toast mounted, where screen readers would still find it.
+  message: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastMessage {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={toastConfig}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, colorScheme, shadows }) => ({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: spacing.screen,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colorScheme === 'dark' ? colors.control : colors.card,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));
