@@ -9,7 +9,9 @@ export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   });
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBack(),
+    );
     return () => subscription.remove();
   }, [isEnabled]);
 }

@@ -43,7 +43,11 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} color={iconColor} size={17} />}
-      <Text variant="bodyStrong" color={isSelected ? 'primary' : 'text'} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={isSelected ? 'primary' : 'text'}
+        style={styles.label}
+      >
         {label}
       </Text>
       {hasMenu && <Icon name="chevron-down" color="textMuted" size={14} />}

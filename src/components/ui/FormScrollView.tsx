@@ -27,13 +27,16 @@ export function FormScrollView({ style, contentStyle, children }: FormScrollView
   function revealFocusedInput(event: LayoutChangeEvent) {
     const viewportHeight = event.nativeEvent.layout.height;
     if (!contentRef.current) return;
-    focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      // An input taller than the viewport aligns at its top.
-      const offset = Math.min(top, top + height + spacing.md - viewportHeight);
-      if (offset > scrollOffsetRef.current) {
-        scrollViewRef.current?.scrollTo({ y: offset, animated: false });
-      }
-    });
+    focusedInputRef.current?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) => {
+        // An input taller than the viewport aligns at its top.
+        const offset = Math.min(top, top + height + spacing.md - viewportHeight);
+        if (offset > scrollOffsetRef.current) {
+          scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+        }
+      },
+    );
   }
 
   return (

@@ -7,8 +7,10 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Omit<TextFieldProps, 'value' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'ref'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }

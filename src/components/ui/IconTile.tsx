@@ -11,7 +11,11 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, color = 'primary', size = sizes.iconTile }: IconTileProps) {
+export function IconTile({
+  icon,
+  color = 'primary',
+  size = sizes.iconTile,
+}: IconTileProps) {
   const { colors } = useTheme();
   return (
     <View

@@ -32,7 +32,9 @@ export function MenuRow({
 }: MenuRowProps) {
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={isDestructive ? 'danger' : iconColor} size={36} />}
+      {icon && (
+        <IconTile icon={icon} color={isDestructive ? 'danger' : iconColor} size={36} />
+      )}
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>

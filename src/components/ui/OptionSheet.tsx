@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { OptionCard, type OptionCardProps } from './OptionCard';
 import { Sheet } from './Sheet';
 
-export interface Option<Value>
-  extends Pick<OptionCardProps, 'label' | 'description' | 'icon' | 'iconColor'> {
+export interface Option<Value> extends Pick<
+  OptionCardProps,
+  'label' | 'description' | 'icon' | 'iconColor'
+> {
   value: Value;
 }
 
@@ -36,8 +38,10 @@ export function OptionList<Value extends string>({
   );
 }
 
-interface OptionSheetProps<Value extends string>
-  extends Omit<OptionListProps<Value>, 'label'> {
+interface OptionSheetProps<Value extends string> extends Omit<
+  OptionListProps<Value>,
+  'label'
+> {
   isOpen: boolean;
   title: string;
   onClose: () => void;

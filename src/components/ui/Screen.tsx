@@ -38,7 +38,10 @@ export function Screen({
   const bottomInset = isInTab ? 0 : insets.bottom;
   return (
     <View style={styles.screen}>
-      <LinearGradient colors={[colors.backgroundTop, colors.background]} style={styles.top} />
+      <LinearGradient
+        colors={[colors.backgroundTop, colors.background]}
+        style={styles.top}
+      />
       {background}
       <KeyboardAvoidingView
         behavior="padding"

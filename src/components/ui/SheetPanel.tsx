@@ -95,7 +95,11 @@ export function SheetPanel({
                       {title}
                     </Text>
                     {!!subtitle && (
-                      <Text variant="caption" color="textMuted" isCentered={isTitleCentered}>
+                      <Text
+                        variant="caption"
+                        color="textMuted"
+                        isCentered={isTitleCentered}
+                      >
                         {subtitle}
                       </Text>
                     )}

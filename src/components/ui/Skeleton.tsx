@@ -1,5 +1,10 @@
 import type { DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, withRepeat, withSequence, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  withRepeat,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useTheme } from '../../theme/theme';
 
@@ -20,7 +25,10 @@ export function Skeleton({ width = '100%', height = 14, radius = 7 }: SkeletonPr
   return (
     <Animated.View
       aria-hidden
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.control }, pulse]}
+      style={[
+        { width, height, borderRadius: radius, backgroundColor: colors.control },
+        pulse,
+      ]}
     />
   );
 }

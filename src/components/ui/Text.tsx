@@ -28,7 +28,12 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
-      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   );

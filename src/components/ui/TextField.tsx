@@ -30,7 +30,9 @@ export function TextField({
   const [labelHeight, setLabelHeight] = useState(DEFAULT_LABEL_HEIGHT);
   return (
     <View style={[styles.container, style]}>
-      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}
+      >
         <Text
           variant="small"
           color="textMuted"

@@ -21,7 +21,9 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   const selectValue = useSelectionHandler(onChange);
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.short }) },
+      {
+        translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.short }),
+      },
     ],
   }));
   return (

@@ -19,7 +19,11 @@ export function Touchable({ label, style, disabled, ...props }: TouchableProps) 
       role="button"
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...props}
     />
   );

@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sumNutrients } from '../../domain/nutrition';
+import type { Meal, Stored } from '../../domain/records';
+import { useFormatters } from '../../hooks/useFormatters';
+import { strings } from '../../i18n';
+import { formatMealTitle } from '../../i18n/mealTitle';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Skeleton } from '../ui/Skeleton';
+import { NumberText, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { MEAL_TYPE_ICONS } from './appearance';
+import { MacroLine } from './MacroLine';
+
+interface MealRowProps {
+  meal: Stored<Meal>;
+  favoriteName?: string;
+  onPress: (mealId: string) => void;
+}
+
+const SYNC_MARKS = {
+  pending: {
+    icon: 'cloud-upload-outline',
+    color: 'textMuted',
+    label: strings.common.pendingSync,
+  },
+  rejected: {
+    icon: 'alert-circle',
+    color: 'warning',
+    label: strings.common.rejectedSync,
+  },
+  synced: undefined,
+} as const;
+
+export const MealRow = memo(function MealRow({
+  meal,
+  favoriteName,
+  onPress,
+}: MealRowProps) {
+  const { formatNumber, formatKcal, formatMealTime } = useFormatters();
+  const title = formatMealTitle(meal.items, favoriteName);
+  const totals = sumNutrients(meal.items);
+  const time = formatMealTime(meal);
+  const syncMark = SYNC_MARKS[meal.syncState];
+  const tile = <IconTile {...MEAL_TYPE_ICONS[meal.mealType]} />;
+  return (
+    <Touchable
+      label={[title, formatKcal(totals.kcal), time, syncMark?.label]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(meal.id)}
+      style={styles.row}
+    >
+      {tile}
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <View style={styles.title}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.shrink}>
+              {title}
+            </Text>
+            {syncMark && <Icon name={syncMark.icon} color={syncMark.color} size={15} />}
+          </View>
+          <NumberText variant="bodyStrong">{formatNumber(totals.kcal)}</NumberText>
+        </View>
+        <View style={styles.line}>
+          <MacroLine macros={totals} />
+          <Text variant="small" color="textMuted">
+            {time}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+export function MealRowSkeleton() {
+  return (
+    <View role="progressbar" aria-label={strings.common.loading} style={styles.row}>
+      <Skeleton width={sizes.iconTile} height={sizes.iconTile} radius={radii.field} />
+      <View style={[styles.body, styles.skeletonBody]}>
+        <Skeleton width="70%" />
+        <Skeleton width="50%" height={10} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  body: { flex: 1, gap: spacing.xs },
+  skeletonBody: { gap: 10 },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrink: { flexShrink: 1 },
+});

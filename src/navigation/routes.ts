@@ -1,0 +1,54 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { LocalDate } from '../domain/dates';
+import type { MealType } from '../domain/records';
+
+export type TabParams = {
+  /** Without `date`, the screen follows the current day. */
+  Today: { date?: LocalDate } | undefined;
+  Journal: undefined;
+  Trends: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: { email?: string } | undefined;
+  PasswordReset: { email?: string } | undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  AddMeal: { date?: LocalDate } | undefined;
+  Review: undefined;
+  Transcript: undefined;
+  Paywall: undefined;
+  MealDetail: { mealId: string };
+  /** With `pickFor`, a tap logs the favorite there and returns to the tabs. */
+  Favorites: { pickFor?: { date: LocalDate; mealType: MealType } } | undefined;
+  Profile: undefined;
+  Targets: undefined;
+  Weight: undefined;
+  Export: undefined;
+  SyncStatus: undefined;
+  About: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabProps<Name extends keyof TabParams> = BottomTabScreenProps<
+  TabParams,
+  Name
+>;
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<StackParams>>();
+}

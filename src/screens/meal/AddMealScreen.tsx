@@ -1,0 +1,3 @@
+export function AddMealScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MealDetailScreen() {
+  return null;
+}

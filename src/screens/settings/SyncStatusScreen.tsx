@@ -1,0 +1,3 @@
+export function SyncStatusScreen() {
+  return null;
+}
