@@ -195,6 +195,7 @@ paths:
         - name: since
           in: query
           description: The `cursor` of the previous page. Empty or absent reads from the start.
+          x-go-type-skip-optional-pointer: true
           allowEmptyValue: true
           schema:
             type: string

@@ -1,0 +1,28 @@
+// Package api implements the HTTP interface of openapi.yaml.
+package api
+
+import (
+	"log/slog"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"mealjot/server/internal/account"
+	"mealjot/server/internal/journal"
+	"mealjot/server/internal/metrics"
+	"mealjot/server/internal/realtime"
+)
+
+// Server holds what the handlers depend on.
+type Server struct {
+	Spec    *openapi3.T
+	Logger  *slog.Logger
+	Metrics *metrics.Metrics
+	Pool    *pgxpool.Pool
+	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
+	TrustedProxies []string
+
+	Accounts *account.Service
+	Journal  *journal.Service
+	Realtime *realtime.Hub
+}

@@ -1,0 +1,48 @@
+package journal
+
+import (
+	"fmt"
+	"io"
+	"net"
+)
+
+const (
+	maxPageRecordCount = 1000
+	// Bounds the memory of a page whose meals all have the maximum number of items.
+	maxPageBytes = 4 << 20
+)
+
+// Page is one pull response. It holds the stored JSON of its records and never decodes it.
+type Page struct {
+	// The comma-separated records of each entry of recordTypes.
+	arrays         [][]byte
+	recordCount    int
+	byteCount      int
+	cursor         cursor
+	remainingCount int64
+}
+
+func (p *Page) isFull() bool {
+	return p.recordCount >= maxPageRecordCount || p.byteCount >= maxPageBytes
+}
+
+func (p *Page) addRecord(typeIndex int, data []byte) {
+	array := p.arrays[typeIndex]
+	if len(array) > 0 {
+		array = append(array, ',')
+	}
+	p.arrays[typeIndex] = append(array, data...)
+	p.recordCount++
+	p.byteCount += len(data)
+}
+
+// WriteTo writes the page as the PullResponse schema of openapi.yaml.
+func (p *Page) WriteTo(w io.Writer) (int64, error) {
+	parts := net.Buffers{fmt.Appendf(nil, `{"cursor":"%s","hasMore":%t,"remainingCount":%d`,
+		p.cursor, p.remainingCount > 0, p.remainingCount)}
+	for index, recordType := range recordTypes {
+		parts = append(parts, []byte(`,"`+recordType.name+`":[`), p.arrays[index], []byte("]"))
+	}
+	parts = append(parts, []byte("}"))
+	return parts.WriteTo(w)
+}
