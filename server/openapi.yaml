@@ -863,7 +863,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/Changes'
         - type: object
-          required: [cursor, hasMore, remainingCount]
+          required: [cursor, hasMore, remainingCount, serverTime]
           properties:
             cursor:
               type: string
@@ -873,6 +873,8 @@ components:
             remainingCount:
               type: integer
               description: An upper bound on the records after this page, for a progress bar.
+            serverTime:
+              $ref: '#/components/schemas/Timestamp'
     PushRequest:
       x-go-type: map[string]any
       allOf:

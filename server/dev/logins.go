@@ -5,7 +5,9 @@ import (
 	"encoding/json"
 	"fmt"
 	"os"
+	"time"
 
+	"mealjot/server/dev/sample"
 	"mealjot/server/internal/app"
 	"mealjot/server/internal/apperror"
 	"mealjot/server/internal/openapi"
@@ -14,7 +16,7 @@ import (
 // Relative to the server directory, where `go -C server run ./dev` runs.
 const testLoginsPath = "../dev/test-logins.json"
 
-// createTestLogins creates the logins that do not exist yet, and leaves the others as they are.
+// createTestLogins creates the logins that do not exist yet.
 func createTestLogins(ctx context.Context, application *app.App) error {
 	content, err := os.ReadFile(testLoginsPath)
 	if err != nil {
@@ -26,19 +28,21 @@ func createTestLogins(ctx context.Context, application *app.App) error {
 	}
 	for name, login := range logins {
 		login.BirthYear = 1992
-		response, err := application.Accounts.SignUp(ctx, login)
-		if err == nil && name == "pro" {
-			err = setUpProLogin(ctx, application, response.Account.ID)
-		}
-		if err != nil && apperror.CodeOf(err) != apperror.EmailTaken {
+		if _, err := application.Accounts.SignUp(ctx, login); err != nil && apperror.CodeOf(err) != apperror.EmailTaken {
 			return fmt.Errorf("create test login %s: %w", name, err)
 		}
 	}
-	return nil
+	return setUpProLogin(ctx, application, logins["pro"].Email)
 }
 
-func setUpProLogin(ctx context.Context, application *app.App, userID openapi.ID) error {
-	_, err := application.Pool.Exec(ctx,
-		"update users set pro_plan = 'yearly', pro_expires_at = now() + interval '1 year' where id = $1", userID)
-	return err
+// setUpProLogin runs at every start, so that the journal reaches today and Pro is active again.
+func setUpProLogin(ctx context.Context, application *app.App, email string) error {
+	var userID openapi.ID
+	err := application.Pool.QueryRow(ctx, `
+		update users set pro_plan = 'yearly', pro_expires_at = now() + interval '1 year'
+		where email = $1 returning id`, email).Scan(&userID)
+	if err != nil {
+		return fmt.Errorf("grant Pro to the test login: %w", err)
+	}
+	return sample.Load(ctx, application.Journal, userID, time.Now())
 }

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"io"
 	"net"
+	"time"
 )
 
 const (
@@ -20,6 +21,7 @@ type Page struct {
 	byteCount      int
 	cursor         cursor
 	remainingCount int64
+	serverTime     time.Time
 }
 
 func (p *Page) isFull() bool {
@@ -38,8 +40,8 @@ func (p *Page) addRecord(typeIndex int, data []byte) {
 
 // WriteTo writes the page as the PullResponse schema of openapi.yaml.
 func (p *Page) WriteTo(w io.Writer) (int64, error) {
-	parts := net.Buffers{fmt.Appendf(nil, `{"cursor":"%s","hasMore":%t,"remainingCount":%d`,
-		p.cursor, p.remainingCount > 0, p.remainingCount)}
+	parts := net.Buffers{fmt.Appendf(nil, `{"cursor":"%s","hasMore":%t,"remainingCount":%d,"serverTime":"%s"`,
+		p.cursor, p.remainingCount > 0, p.remainingCount, FormatTimestamp(p.serverTime))}
 	for index, recordType := range recordTypes {
 		parts = append(parts, []byte(`,"`+recordType.name+`":[`), p.arrays[index], []byte("]"))
 	}

@@ -64,7 +64,7 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, since string) (*Pa
 	if since != "" && (start.epoch != head.epoch || start.version > head.version) {
 		return nil, apperror.New(apperror.ResyncRequired, "since predates a restore; push and pull every record", "since")
 	}
-	page.cursor = head
+	page.cursor, page.serverTime = head, s.Now()
 	if isPageTruncated {
 		page.cursor.version, page.remainingCount = pageVersion, head.version-pageVersion
 	}

@@ -13,11 +13,12 @@ import (
 	"mealjot/server/internal/apperror"
 )
 
-const (
-	maxClockSkew = 5 * time.Minute
-	// The layout of JavaScript's toISOString, so that the app can compare timestamps as text.
-	timestampLayout = "2006-01-02T15:04:05.000Z"
-)
+const maxClockSkew = 5 * time.Minute
+
+// FormatTimestamp matches JavaScript's toISOString, so that the app can compare timestamps as text.
+func FormatTimestamp(timestamp time.Time) string {
+	return timestamp.UTC().Format("2006-01-02T15:04:05.000Z")
+}
 
 // record is a validated record in the form in which it is stored.
 type record struct {
@@ -104,7 +105,7 @@ func normalizeString(format, text string) (string, *fieldError) {
 		if year := timestamp.UTC().Year(); err != nil || year < 1 || year > 9999 {
 			return "", &fieldError{reason: "is not an RFC 3339 timestamp in the years 1 to 9999"}
 		}
-		return timestamp.UTC().Format(timestampLayout), nil
+		return FormatTimestamp(timestamp), nil
 	}
 	if strings.ContainsRune(text, 0) {
 		return "", &fieldError{reason: "contains a NUL character"}
