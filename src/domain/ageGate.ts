@@ -1,7 +1,5 @@
-export const MINIMUM_AGE = 18;
+const MINIMUM_AGE = 18;
 export const EARLIEST_BIRTH_YEAR = 1900;
-
-export type AgeGateResult = 'adult' | 'confirmationRequired' | 'underage';
 
 /** Returns the year in `text`, or null unless it is a four-digit year in the valid range. */
 export function parseBirthYear(text: string, currentYear: number): number | null {
@@ -11,9 +9,7 @@ export function parseBirthYear(text: string, currentYear: number): number | null
   return year >= EARLIEST_BIRTH_YEAR && year <= currentYear ? year : null;
 }
 
-/** In the year of the 18th birthday, `birthYear` alone does not determine the age. */
-export function checkAgeGate(birthYear: number, currentYear: number): AgeGateResult {
-  const ageAtYearEnd = currentYear - birthYear;
-  if (ageAtYearEnd < MINIMUM_AGE) return 'underage';
-  return ageAtYearEnd === MINIMUM_AGE ? 'confirmationRequired' : 'adult';
+/** False in the year of the 18th birthday, for which the server requires a confirmation. */
+export function isUnderage(birthYear: number, currentYear: number): boolean {
+  return currentYear - birthYear < MINIMUM_AGE;
 }
