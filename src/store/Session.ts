@@ -33,10 +33,12 @@ export interface SessionState {
   accountData?: AccountData;
 }
 
-type SessionServices = Pick<
+interface SessionServices extends Pick<
   Services,
-  'config' | 'storage' | 'tokenStorage' | 'photoFiles'
->;
+  'storage' | 'tokenStorage' | 'photoFiles'
+> {
+  config: Pick<Services['config'], 'apiUrl'>;
+}
 
 /** Who is signed in, and the API client that acts for them. */
 export class Session {
