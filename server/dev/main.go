@@ -6,24 +6,17 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
-	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
-	"time"
 
 	"github.com/caarlos0/env/v11"
-	"github.com/go-chi/cors"
-	"golang.org/x/crypto/bcrypt"
 
 	"mealjot/server/dev/devdb"
-	"mealjot/server/internal/app"
+	"mealjot/server/internal/config"
 	"mealjot/server/internal/database"
 	"mealjot/server/internal/httpserver"
 )
-
-// Fixed, so that sessions survive a restart.
-const tokenSecret = "mealjot-development-token-secret"
 
 type settings struct {
 	// Loopback by default, because the test logins are public.
@@ -33,6 +26,9 @@ type settings struct {
 	PoolSize         int32      `env:"DATABASE_POOL_SIZE" envDefault:"16"`
 	PreviewDirectory string     `env:"PREVIEW_DIRECTORY"`
 	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
+	PhotoDirectory   string     `env:"PHOTO_DIRECTORY" envDefault:".data/photos"`
+	AI               config.AI
+	Apple            config.Apple
 }
 
 func main() {
@@ -58,18 +54,12 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	defer pool.Close()
-	application, err := app.Start(ctx, app.Options{
-		Pool:        pool,
-		Logger:      slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
-		Now:         time.Now,
-		TokenSecret: tokenSecret,
-		BcryptCost:  bcrypt.MinCost,
-	})
+	server, err := startDevServer(ctx, pool, settings)
 	if err != nil {
 		return err
 	}
-	defer application.Close()
-	if err := createTestLogins(ctx, application); err != nil {
+	defer server.close()
+	if err := createTestLogins(ctx, server.App); err != nil {
 		return err
 	}
 
@@ -78,20 +68,5 @@ func serve(ctx context.Context) error {
 		return fmt.Errorf("%w; set PORT to use another port", err)
 	}
 	fmt.Printf("Mealjot dev server listening on http://%s\n", listener.Addr())
-	return httpserver.Serve(ctx, listener, buildHandler(application, settings.PreviewDirectory))
-}
-
-func buildHandler(application *app.App, previewDirectory string) http.Handler {
-	router := application.Router
-	router.With(application.RequireSession).Post("/dev/sample-journal", handleSampleJournal(application))
-	if previewDirectory != "" {
-		router.Get("/*", http.FileServer(http.Dir(previewDirectory)).ServeHTTP)
-	}
-	return cors.Handler(cors.Options{
-		AllowedOrigins: []string{"*"},
-		AllowedMethods: []string{http.MethodGet, http.MethodHead, http.MethodPost, http.MethodPut, http.MethodDelete},
-		AllowedHeaders: []string{"*"},
-		ExposedHeaders: []string{"Retry-After", "X-Request-Id"},
-		MaxAge:         int(time.Hour.Seconds()),
-	})(router)
+	return httpserver.Serve(ctx, listener, server.buildHandler(settings.PreviewDirectory))
 }

@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -11,10 +12,12 @@ import (
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/sync/errgroup"
 
+	"mealjot/server/internal/ai"
 	"mealjot/server/internal/app"
 	"mealjot/server/internal/config"
 	"mealjot/server/internal/database"
 	"mealjot/server/internal/httpserver"
+	"mealjot/server/internal/job"
 )
 
 const bcryptCost = 12
@@ -25,11 +28,21 @@ func serve(ctx context.Context) error {
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	redisOptions, redisErr := settings.ParseRedisURL()
+	photoStore, s3Err := settings.S3.NewStore()
+	mailer, smtpErr := settings.SMTP.NewSender()
+	appleClient, appleErr := settings.Apple.NewClient()
+	if err := errors.Join(redisErr, s3Err, smtpErr, appleErr); err != nil {
+		return err
+	}
 	pool, err := database.Open(ctx, settings.Database.URL, settings.Database.PoolSize)
 	if err != nil {
 		return fmt.Errorf("open DATABASE_URL: %w", err)
 	}
 	defer pool.Close()
+	job.RouteRedisLogs(logger)
+	queue := job.NewQueue(redisOptions, logger)
+	defer queue.Close()
 	application, err := app.Start(ctx, app.Options{
 		Pool:           pool,
 		Logger:         logger,
@@ -37,12 +50,24 @@ func serve(ctx context.Context) error {
 		TokenSecret:    settings.TokenSecret,
 		BcryptCost:     bcryptCost,
 		TrustedProxies: settings.TrustedProxies,
+		Estimator:      ai.NewEstimator(settings.AI.EstimatorConfig()),
+		Transcriber:    ai.NewTranscriber(settings.AI.TranscriberConfig()),
+		PhotoStore:     photoStore,
+		Mailer:         mailer,
+		Apple:          appleClient,
+		TriggerJob:     queue.Trigger,
 	})
 	if err != nil {
 		return err
 	}
 	defer application.Close()
+	if err := queue.Start(application.Jobs, application.Metrics); err != nil {
+		return err
+	}
+	return listenAndServe(ctx, application, settings)
+}
 
+func listenAndServe(ctx context.Context, application *app.App, settings config.Config) error {
 	apiListener, err := net.Listen("tcp", net.JoinHostPort(settings.Host, fmt.Sprint(settings.Port)))
 	if err != nil {
 		return fmt.Errorf("listen on HOST and PORT: %w", err)
@@ -51,7 +76,7 @@ func serve(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
 	}
-	logger.Info("listening", "api", apiListener.Addr().String(), "metrics", metricsListener.Addr().String())
+	application.Logger.Info("listening", "api", apiListener.Addr().String(), "metrics", metricsListener.Addr().String())
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return httpserver.Serve(ctx, apiListener, application.Router) })
 	group.Go(func() error { return httpserver.Serve(ctx, metricsListener, application.Metrics.Handler()) })

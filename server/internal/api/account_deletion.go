@@ -2,12 +2,11 @@ package api
 
 import (
 	"context"
-	"errors"
 
 	"mealjot/server/internal/openapi"
 )
 
 // DeleteAccount handles DELETE /account.
-func (s *Server) DeleteAccount(ctx context.Context, request openapi.DeleteAccountRequestObject) (openapi.DeleteAccountResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (s *Server) DeleteAccount(ctx context.Context, _ openapi.DeleteAccountRequestObject) (openapi.DeleteAccountResponseObject, error) {
+	return openapi.DeleteAccount204Response{}, s.AccountDeleter.Delete(ctx, UserID(ctx))
 }

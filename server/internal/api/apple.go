@@ -2,12 +2,12 @@ package api
 
 import (
 	"context"
-	"errors"
 
 	"mealjot/server/internal/openapi"
 )
 
 // SignInWithApple handles POST /auth/apple.
 func (s *Server) SignInWithApple(ctx context.Context, request openapi.SignInWithAppleRequestObject) (openapi.SignInWithAppleResponseObject, error) {
-	return nil, errors.ErrUnsupported
+	response, err := s.AppleAccounts.SignIn(ctx, *request.Body, getClientIP(ctx))
+	return openapi.SignInWithApple200JSONResponse(response), err
 }

@@ -8,9 +8,12 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"mealjot/server/internal/account"
+	"mealjot/server/internal/estimate"
 	"mealjot/server/internal/journal"
 	"mealjot/server/internal/metrics"
+	"mealjot/server/internal/photo"
 	"mealjot/server/internal/realtime"
+	"mealjot/server/internal/transcription"
 )
 
 // Server holds what the handlers depend on.
@@ -22,7 +25,13 @@ type Server struct {
 	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 
-	Accounts *account.Service
-	Journal  *journal.Service
-	Realtime *realtime.Hub
+	Accounts       *account.Service
+	PasswordResets *account.PasswordResets
+	AppleAccounts  *account.AppleAccounts
+	AccountDeleter *account.Deleter
+	Estimates      *estimate.Service
+	Transcriptions *transcription.Service
+	Photos         *photo.Service
+	Journal        *journal.Service
+	Realtime       *realtime.Hub
 }

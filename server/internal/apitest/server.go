@@ -2,6 +2,7 @@
 package apitest
 
 import (
+	"context"
 	"log/slog"
 	"net/http/httptest"
 	"testing"
@@ -33,6 +34,8 @@ func NewServer(t testing.TB, overrides ...func(*app.Options)) *Server {
 		Now:         clock.Now,
 		TokenSecret: "a token secret for tests only",
 		BcryptCost:  bcrypt.MinCost,
+		// Tests run jobs with RunJob.
+		TriggerJob: func(context.Context, string) {},
 	}
 	for _, override := range overrides {
 		override(&options)

@@ -11,12 +11,20 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"mealjot/server/internal/account"
+	"mealjot/server/internal/aiusage"
 	"mealjot/server/internal/api"
+	"mealjot/server/internal/apple"
+	"mealjot/server/internal/estimate"
+	"mealjot/server/internal/job"
 	"mealjot/server/internal/journal"
+	"mealjot/server/internal/mail"
 	"mealjot/server/internal/metrics"
 	"mealjot/server/internal/openapi"
+	"mealjot/server/internal/photo"
 	"mealjot/server/internal/ratelimit"
 	"mealjot/server/internal/realtime"
+	"mealjot/server/internal/subscription"
+	"mealjot/server/internal/transcription"
 )
 
 // Options are the parts that differ between production, development and tests.
@@ -27,12 +35,24 @@ type Options struct {
 	TokenSecret    string
 	BcryptCost     int
 	TrustedProxies []string
+
+	Estimator   estimate.Estimator
+	Transcriber transcription.Transcriber
+	PhotoStore  photo.Store
+	Mailer      mail.Sender
+	// Apple is nil when Sign in with Apple is off.
+	Apple *apple.Client
+	// TriggerJob asks for an early run of the named entry of App.Jobs.
+	TriggerJob func(ctx context.Context, name string)
 }
 
 // App is a running server instance without its HTTP listener.
 type App struct {
 	*api.Server
-	Router *chi.Mux
+	Router        *chi.Mux
+	Subscriptions *subscription.Service
+	// Jobs are for the entry point to run.
+	Jobs []job.Job
 }
 
 // Start assembles an App and starts its background work. The caller must Close it.
@@ -53,22 +73,41 @@ func Start(ctx context.Context, options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	meter := &aiusage.Meter{Limiter: limiter, Metrics: metrics.New()}
+	photos := &photo.Service{Pool: options.Pool, Now: options.Now, Store: options.PhotoStore}
 	server := &api.Server{
 		Spec:           spec,
 		Logger:         options.Logger,
-		Metrics:        metrics.New(),
+		Metrics:        meter.Metrics,
 		Pool:           options.Pool,
 		TrustedProxies: options.TrustedProxies,
 		Accounts:       accounts,
 		Journal:        &journal.Service{Pool: options.Pool, Schemas: spec.Components.Schemas, Now: options.Now, OnChange: hub.PublishChange},
 		Realtime:       hub,
+		Photos:         photos,
+		Estimates: &estimate.Service{
+			Pool: options.Pool, Now: options.Now, Accounts: accounts, Photos: photos, Meter: meter, Estimator: options.Estimator,
+		},
+		Transcriptions: &transcription.Service{Accounts: accounts, Meter: meter, Transcriber: options.Transcriber},
+		AppleAccounts:  &account.AppleAccounts{Accounts: accounts, Client: options.Apple},
+		PasswordResets: &account.PasswordResets{Accounts: accounts, Mailer: options.Mailer, OnRequest: func(ctx context.Context) {
+			options.TriggerJob(ctx, JobSendResetCodes)
+		}},
+		AccountDeleter: &account.Deleter{Accounts: accounts, OnDelete: func(ctx context.Context) {
+			options.TriggerJob(ctx, JobCompleteAccountDeletions)
+		}},
 	}
 	router, err := api.NewRouter(server)
 	if err != nil {
 		hub.Close()
 		return nil, err
 	}
-	return &App{Server: server, Router: router}, nil
+	return &App{
+		Server:        server,
+		Router:        router,
+		Subscriptions: &subscription.Service{Pool: options.Pool, Now: options.Now},
+		Jobs:          listJobs(server),
+	}, nil
 }
 
 // Close stops the background work and disconnects realtime clients.

@@ -6,8 +6,10 @@ import (
 	"fmt"
 	"log/slog"
 	"net/netip"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/hibiken/asynq"
 )
 
 const (
@@ -27,18 +29,36 @@ type Config struct {
 	Host           string     `env:"HOST"`
 	Port           uint16     `env:"PORT" envDefault:"8080"`
 	MetricsAddress string     `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
-	TokenSecret    string     `env:"TOKEN_SECRET,notEmpty"`
+	TokenSecret    string     `env:"TOKEN_SECRET"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	RedisURL       string     `env:"REDIS_URL"`
+	AI             AI
+	S3             S3
+	SMTP           SMTP
+	Apple          Apple
 }
 
-// Load parses environment and names every setting that is missing or invalid.
+// Load parses environment and names every setting that is missing or invalid. Its error repeats
+// no value that can hold a secret.
 func Load(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
-	if err != nil {
-		return config, err
+	config, parseErr := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	for index, prefix := range config.TrustedProxies {
+		config.TrustedProxies[index] = strings.TrimSpace(prefix)
 	}
-	return config, errors.Join(validateTokenSecret(config.TokenSecret), validateTrustedProxies(config.TrustedProxies))
+	_, redisErr := config.ParseRedisURL()
+	_, appleErr := config.Apple.NewClient()
+	return config, errors.Join(parseErr, validateTokenSecret(config.TokenSecret), validateTrustedProxies(config.TrustedProxies),
+		redisErr, config.AI.Validate(), config.S3.validate(), config.SMTP.validate(), appleErr)
+}
+
+// ParseRedisURL returns the connection options of the job queue.
+func (c Config) ParseRedisURL() (asynq.RedisConnOpt, error) {
+	options, err := asynq.ParseRedisURI(c.RedisURL)
+	if err != nil {
+		return nil, errors.New("REDIS_URL must be a URL such as redis://:password@host:6379/0")
+	}
+	return options, nil
 }
 
 func validateTokenSecret(secret string) error {

@@ -1,19 +1,14 @@
 // Package estimate turns a meal description into food items and decides who may request one.
 package estimate
 
-import "context"
+import (
+	"context"
 
-// Item is one food of a meal with its estimated nutrients.
-type Item struct {
-	Name        string `json:"name"`
-	PortionText string `json:"portionText"`
-	// Grams is nil when the weight is unknown.
-	Grams    *float64 `json:"grams,omitempty"`
-	Kcal     float64  `json:"kcal"`
-	ProteinG float64  `json:"proteinG"`
-	CarbsG   float64  `json:"carbsG"`
-	FatG     float64  `json:"fatG"`
-}
+	"mealjot/server/internal/openapi"
+)
+
+// Item is one food of a meal with its estimated nutrients. Grams is nil when unknown.
+type Item = openapi.EstimatedItem
 
 // Input describes one meal. At least one of Text and Photo is set.
 type Input struct {

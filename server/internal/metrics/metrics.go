@@ -17,8 +17,9 @@ type Metrics struct {
 	// AIDuration and AIFailures have the label operation: estimate or transcribe.
 	AIDuration *prometheus.HistogramVec
 	AIFailures *prometheus.CounterVec
-	// JobFailures has the label job.
-	JobFailures *prometheus.CounterVec
+	// JobFailures and JobLastSuccess have the label name; Prometheus reserves job.
+	JobFailures    *prometheus.CounterVec
+	JobLastSuccess *prometheus.GaugeVec
 
 	registry *prometheus.Registry
 }
@@ -46,7 +47,11 @@ func New() *Metrics {
 		JobFailures: factory.NewCounterVec(prometheus.CounterOpts{
 			Name: "mealjot_job_failures_total",
 			Help: "Attempts of a background job that failed.",
-		}, []string{"job"}),
+		}, []string{"name"}),
+		JobLastSuccess: factory.NewGaugeVec(prometheus.GaugeOpts{
+			Name: "mealjot_job_last_success_timestamp_seconds",
+			Help: "When a background job last succeeded on this instance.",
+		}, []string{"name"}),
 		registry: registry,
 	}
 }
