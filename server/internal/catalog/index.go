@@ -1,0 +1,159 @@
+package catalog
+
+import (
+	"maps"
+	"slices"
+	"strings"
+)
+
+// document is one searchable name: an everyday food has one per synonym, a USDA row has one.
+type document struct {
+	// food is nil for a USDA row.
+	food *Food
+	name string
+	row  *tableRow
+	// prior is the part of the score that does not depend on the query.
+	prior float32
+	// headTermCount counts the leading terms that name the food; the others only qualify it.
+	headTermCount, termCount uint8
+}
+
+// posting records that a term occurs in a document.
+type posting struct {
+	documentIndex uint16
+	termIndex     uint8
+}
+
+type index struct {
+	documents []document
+	postings  map[string][]posting
+	// vocabulary holds the keys of postings in ascending order, for prefix ranges.
+	vocabulary    []string
+	everydayTerms WordSet
+}
+
+const (
+	maxDocumentTermCount = 32
+	// stapleCount is the length of the first section of foods.txt.
+	stapleCount = 40
+
+	everydayPrior   = 32
+	staplePrior     = 7
+	ownNamePrior    = 2
+	lineOrderPrior  = -0.003
+	unusualRowPrior = -4
+)
+
+var (
+	rowKindPriors = map[string]float32{"survey": 5, "brand": -5, "regional": -12}
+	// unusualTerms mark forms that are rarely eaten as they are.
+	unusualTerms = NewWordSet(joinTerms(ExtractTerms(
+		"dry dried dehydrated powder mix unprepared uncooked condensed concentrate imitation industrial meatless sodium")))
+)
+
+func buildIndex(everydayFoods []everydayFood, rows []tableRow) *index {
+	built := &index{postings: map[string][]posting{}, everydayTerms: WordSet{}}
+	for lineIndex, entry := range everydayFoods {
+		built.addEverydayFood(entry, lineIndex)
+	}
+	for term := range built.postings {
+		built.everydayTerms[term] = true
+	}
+	for rowIndex := range rows {
+		built.addRow(&rows[rowIndex])
+	}
+	// A variant shares its term's postings, so that the prefix "yogh" finds yogurt.
+	for variant, term := range spellingVariants {
+		if postings, isIndexed := built.postings[term]; isIndexed {
+			built.postings[variant] = postings
+		}
+	}
+	built.documents = slices.Clone(built.documents)
+	built.vocabulary = slices.Sorted(maps.Keys(built.postings))
+	return built
+}
+
+func (i *index) addEverydayFood(entry everydayFood, lineIndex int) {
+	prior := everydayPrior + lineOrderPrior*float32(lineIndex)
+	if lineIndex < stapleCount {
+		prior += staplePrior
+	}
+	for _, name := range entry.names {
+		namePrior := prior
+		if strings.HasPrefix(entry.food.Name, name) {
+			namePrior += ownNamePrior
+		}
+		terms := removeStopTerms(ExtractTerms(name))
+		i.addDocument(document{food: entry.food, name: name, prior: namePrior}, terms, len(terms))
+	}
+}
+
+func (i *index) addRow(row *tableRow) {
+	head, _, _ := strings.Cut(splitDescription(row.description)[0], "(")
+	headTerms := removeStopTerms(ExtractTerms(head))
+	terms := removeStopTerms(slices.Concat(headTerms, ExtractTerms(row.description)))
+	prior := rowKindPriors[row.kind]
+	if slices.ContainsFunc(terms, func(term string) bool { return unusualTerms[term] }) {
+		prior += unusualRowPrior
+	}
+	// Users log meat as they eat it, so a raw cut ranks behind the cooked one.
+	if slices.Contains(terms, "raw") && row.per100g.ProteinG > 12 {
+		prior += 2 * unusualRowPrior
+	}
+	i.addDocument(document{row: row, prior: prior}, terms, len(headTerms))
+}
+
+func (i *index) addDocument(added document, terms []string, headTermCount int) {
+	terms = terms[:min(len(terms), maxDocumentTermCount)]
+	added.termCount, added.headTermCount = uint8(len(terms)), uint8(headTermCount)
+	for termIndex, term := range terms {
+		i.postings[term] = append(i.postings[term], posting{uint16(len(i.documents)), uint8(termIndex)})
+	}
+	i.documents = append(i.documents, added)
+}
+
+// findCompletions returns the indexed terms that start with prefix.
+func (i *index) findCompletions(prefix string) []string {
+	start, _ := slices.BinarySearch(i.vocabulary, prefix)
+	end := start
+	for end < len(i.vocabulary) && strings.HasPrefix(i.vocabulary[end], prefix) {
+		end++
+	}
+	return i.vocabulary[start:end]
+}
+
+// findCorrections returns the indexed terms that are one typo away from an unknown term.
+func (i *index) findCorrections(term string) []string {
+	const minTypoLength = 4
+	if _, isIndexed := i.postings[term]; isIndexed || len(term) < minTypoLength {
+		return nil
+	}
+	var corrections []string
+	for _, candidate := range i.vocabulary {
+		if isOneEditApart(term, candidate) || isOneEditApart(term, spellOutTerm(candidate)) {
+			corrections = append(corrections, candidate)
+		}
+	}
+	return corrections
+}
+
+// spellOutTerm restores the ending that stemWord removed from a term. A typo in that ending, as in
+// "cookei", keeps the stemmer from removing it from the query.
+func spellOutTerm(term string) string {
+	if hasAnySuffix(term, "i", "o", "ch") {
+		return term + "e"
+	}
+	return term
+}
+
+// splitCompound returns the two everyday terms that an unknown term such as "icecream" consists of.
+func (i *index) splitCompound(term string) ([]string, bool) {
+	const minPartLength = 3
+	for length := minPartLength; length <= len(term)-minPartLength; length++ {
+		first, second := stemWord(term[:length]), term[length:]
+		if i.everydayTerms[first] && i.everydayTerms[second] {
+			return []string{first, second}, true
+		}
+	}
+	return nil, false
+}
