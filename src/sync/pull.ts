@@ -39,8 +39,7 @@ async function pullPages({ api, journal, signal, onDownloadProgress }: SyncConte
     // A Wi-Fi sign-in page answers 200 too.
     if (typeof page.cursor !== 'string') throw new Error('pull response has no cursor');
 
-    const { serverTime } = page as { serverTime?: string };
-    if (serverTime) await synchronizeClock(journal, serverTime, roundTrip);
+    await synchronizeClock(journal, page.serverTime, roundTrip);
     const remoteEntries = decodeChanges(page);
     await journal.update(({ partitions }) => ({
       entries: mergeRemoteEntries(partitions, remoteEntries),
