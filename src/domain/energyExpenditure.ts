@@ -53,7 +53,7 @@ export function getExpenditureWindow(currentDate: LocalDate) {
  * `days` covers `getExpenditureWindow(currentDate)`; `weights` is oldest first.
  */
 export function estimateEnergyExpenditure(
-  days: readonly DailyIntake[],
+  days: readonly Pick<DailyIntake, 'totals'>[],
   weights: readonly WeightEntry[],
   currentDate: LocalDate,
 ): EnergyExpenditure {

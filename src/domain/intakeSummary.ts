@@ -9,6 +9,7 @@ import type { Meal } from './records';
 
 export interface DailyIntake {
   date: LocalDate;
+  meals: Meal[];
   /** Absent on a day without meals. */
   totals?: Nutrients;
 }
@@ -26,10 +27,16 @@ export function summarizeIntake(
   startDate: LocalDate,
   endDate: LocalDate,
 ): IntakeSummary {
-  const days = listDates(startDate, endDate).map((date): DailyIntake => {
-    const dayMeals = meals.filter((meal) => meal.localDate === date);
-    return dayMeals.length > 0 ? { date, totals: sumMealNutrients(dayMeals) } : { date };
-  });
+  const mealsByDate = new Map(
+    listDates(startDate, endDate).map((date): [LocalDate, Meal[]] => [date, []]),
+  );
+  for (const meal of meals) mealsByDate.get(meal.localDate)?.push(meal);
+
+  const days = Array.from(mealsByDate, ([date, dayMeals]) => ({
+    date,
+    meals: dayMeals,
+    totals: dayMeals.length > 0 ? sumMealNutrients(dayMeals) : undefined,
+  }));
   const loggedTotals = days.flatMap((day) => day.totals ?? []);
   const loggedDayCount = loggedTotals.length;
   const average =

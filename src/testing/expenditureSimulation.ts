@@ -41,7 +41,7 @@ function simulatePerson(scenario: Scenario, random: () => number): number {
   const expenditureKcal = 1700 + 1500 * random();
   const meanIntakeKcal = expenditureKcal - 500 + 800 * random();
   let trueKg = 55 + 55 * random();
-  const days: DailyIntake[] = [];
+  const days: Pick<DailyIntake, 'totals'>[] = [];
   const weights: WeightEntry[] = [];
 
   for (let daysAgo = WINDOW_DAY_COUNT; daysAgo >= 0; daysAgo--) {
@@ -54,7 +54,7 @@ function simulatePerson(scenario: Scenario, random: () => number): number {
     if (daysAgo > 0 && random() >= scenario.unloggedDayShare) {
       const loggedShare = random() < scenario.partialDayShare ? 0.2 + 0.3 * random() : 1;
       const kcal = intakeKcal * loggedShare;
-      days.push({ date, totals: { kcal, proteinG: 0, carbsG: 0, fatG: 0 } });
+      days.push({ totals: { kcal, proteinG: 0, carbsG: 0, fatG: 0 } });
     }
   }
 

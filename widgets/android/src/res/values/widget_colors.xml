@@ -6,7 +6,7 @@
   <color name="widget_text">#0F172A</color>
   <color name="widget_text_muted">#56657A</color>
   <color name="widget_ring">#16A34A</color>
-  <color name="widget_over_target">#D97706</color>
+  <color name="widget_over_target">#F59E0B</color>
   <color name="widget_protein">#7059E8</color>
   <color name="widget_carbs">#0891B2</color>
   <color name="widget_fat">#D97706</color>
