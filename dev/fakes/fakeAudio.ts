@@ -1,11 +1,11 @@
-import type { AudioService, RecorderStatus } from '../../src/services/audio';
+import type { AudioService, Recorder, RecorderStatus } from '../../src/services/audio';
 import type { GetStandInSettings } from '../standInSettings';
 
 export interface FakeAudio extends AudioService {
   /** The URIs of the recordings that have not been removed. */
   recordingUris: Set<string>;
   isMicrophoneOpen(): boolean;
-  /** Changes what the current and later recorders report. */
+  /** Changes what the recorder reports. */
   setRecorderStatus(status: Partial<RecorderStatus>): void;
 }
 
@@ -14,6 +14,20 @@ export function createFakeAudio(getSettings: GetStandInSettings): FakeAudio {
   let status: RecorderStatus = { isRecording: true, durationMs: 5000, levelDb: -20 };
   let isMicrophoneOpen = false;
   let recordingCount = 0;
+  const getCurrentUri = () => `file:///cache/recording-${recordingCount}.m4a`;
+
+  const recorder: Recorder = {
+    async start() {
+      recordingCount += 1;
+      recordingUris.add(getCurrentUri());
+      isMicrophoneOpen = true;
+    },
+    getStatus: () => status,
+    async stop() {
+      isMicrophoneOpen = false;
+      return { uri: getCurrentUri(), contentType: 'audio/mp4' };
+    },
+  };
 
   return {
     recordingUris,
@@ -23,19 +37,7 @@ export function createFakeAudio(getSettings: GetStandInSettings): FakeAudio {
     },
     requestMicrophonePermission: async () =>
       getSettings().microphonePermission === 'granted',
-    async startRecording() {
-      recordingCount += 1;
-      const uri = `file:///cache/recording-${recordingCount}.m4a`;
-      recordingUris.add(uri);
-      isMicrophoneOpen = true;
-      return {
-        getStatus: () => status,
-        async stop() {
-          isMicrophoneOpen = false;
-          return { uri, contentType: 'audio/mp4' };
-        },
-      };
-    },
+    useRecorder: () => recorder,
     readRecording: async () => new ArrayBuffer(16),
     removeRecording: async (uri) => void recordingUris.delete(uri),
     createPlayer: (_uri, onStatusChange) => ({

@@ -11,9 +11,10 @@ export interface RecordingFile {
   contentType: string;
 }
 
-export interface ActiveRecorder {
+export interface Recorder {
+  start(): Promise<void>;
   getStatus(): RecorderStatus;
-  /** Ends the recording and releases the microphone. Call it exactly once. */
+  /** Ends the recording and releases the microphone. Call it once per `start`. */
   stop(): Promise<RecordingFile>;
 }
 
@@ -31,7 +32,8 @@ export interface Player {
 export interface AudioService {
   /** Shows the system prompt if necessary, and resolves to true when granted. */
   requestMicrophonePermission(): Promise<boolean>;
-  startRecording(maxDurationMs: number): Promise<ActiveRecorder>;
+  /** A hook, because expo-audio releases a recorder when its component unmounts. */
+  useRecorder(): Recorder;
   readRecording(uri: string): Promise<ArrayBuffer>;
   removeRecording(uri: string): Promise<void>;
   createPlayer(uri: string, onStatusChange: (status: PlaybackStatus) => void): Player;

@@ -13,7 +13,8 @@ export function createObservableValue<T>(initialValue: T): ObservableValue<T> {
   const store = createStore(() => ({ value: initialValue }));
   return {
     get: () => store.getState().value,
-    set: (value) => store.setState((state) => (state.value === value ? state : { value })),
+    set: (value) =>
+      store.setState((state) => (state.value === value ? state : { value })),
     subscribe: (listener) => store.subscribe((state) => listener(state.value)),
   };
 }

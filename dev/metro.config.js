@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// src/ and node_modules/ are outside this project root.
+config.watchFolders = [...config.watchFolders, path.dirname(__dirname)];
+
+module.exports = config;

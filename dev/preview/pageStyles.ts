@@ -1,0 +1,34 @@
+import { getStandInSettings, useStandInSettings } from '../standInSettingsStore';
+
+const PHONE_FRAME_CSS = `
+  @media (min-width: 600px) {
+    body { display: grid; place-items: center; background: #d7dbe3; }
+    #root {
+      position: relative;
+      width: 390px;
+      height: min(844px, 100vh);
+      overflow: hidden;
+      border-radius: 24px;
+      box-shadow: 0 12px 48px rgb(15 23 42 / 25%);
+    }
+  }
+  /* The app draws its own focus border around text fields. */
+  input, textarea { outline: none; }`;
+
+// A page cannot set env(safe-area-inset-*), so this overrides the padding that uses it.
+const SAFE_AREA_CSS = `
+  [style*='safe-area-inset-top'] { padding: 47px 0 34px !important; }
+  @media (max-height: 700px) {
+    [style*='safe-area-inset-top'] { padding: 20px 0 0 !important; }
+  }`;
+
+/** Shows the app at phone width in a wide window, with a phone's insets on request. */
+export function installPageStyles(): void {
+  const style = document.head.appendChild(document.createElement('style'));
+  const updateStyles = () => {
+    const hasSafeArea = getStandInSettings().safeArea === 'phone';
+    style.textContent = PHONE_FRAME_CSS + (hasSafeArea ? SAFE_AREA_CSS : '');
+  };
+  updateStyles();
+  useStandInSettings.subscribe(updateStyles);
+}

@@ -1,0 +1,13 @@
+// Installs crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './src/App';
+import { readBuildConfig } from './src/services/native/buildConfig';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+const services = createNativeServices(readBuildConfig());
+
+registerRootComponent(() => createElement(App, { services }));
