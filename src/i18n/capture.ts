@@ -1,1 +1,52 @@
-export const captureStrings = {};
+export const captureStrings = {
+  photo: {
+    button: 'Photo',
+    addTitle: 'Add a photo',
+    replaceTitle: 'Replace the photo',
+    camera: 'Camera',
+    cameraHint: 'Take a picture of your plate',
+    library: 'Photo library',
+    libraryHint: 'Choose one you already have',
+    image: 'Meal photo',
+    replace: 'Replace photo',
+    remove: 'Remove photo',
+    preparing: 'Preparing your photo',
+    unavailable: 'The photo isn’t available right now',
+    failed: 'Couldn’t add that photo. Try again or pick another one.',
+    deniedTitle: 'Camera access is off.',
+    deniedMessage: 'Allow it in Settings, or choose a photo from your library.',
+  },
+  voice: {
+    button: 'Record',
+    title: 'Say what you ate',
+    subtitle: 'Amounts help: “two eggs”, “a large latte”',
+    elapsed: (seconds: number, maxSeconds: number) =>
+      `${seconds} of ${maxSeconds} seconds recorded`,
+    failed: 'Couldn’t record. Another app may be using the microphone.',
+    deniedTitle: 'Microphone access is off.',
+    deniedMessage: 'Allow it in Settings, or type your meal.',
+  },
+  transcript: {
+    title: 'Check the transcript',
+    label: 'Transcript',
+    editHint: 'Tap to edit',
+    play: 'Play recording',
+    pause: 'Pause recording',
+    transcribing: 'Writing it down…',
+    use: 'Use',
+    recordAgain: 'Record again',
+    transcribeAnyway: 'Transcribe anyway',
+    silentTitle: 'We couldn’t hear anything',
+    silentMessage: 'Try again a little closer to the microphone.',
+    failedTitle: 'No transcript yet',
+    recordingKept: 'Your recording is still here.',
+    offlineTitle: 'Internet needed',
+    offlineMessage: 'Reconnect to turn your recording into text.',
+    endReasons: {
+      timeLimit: 'Recording stopped at one minute.',
+      interruption: 'The recording was interrupted. We kept what you said so far.',
+    },
+    tooLong: (excessCount: string, limit: string) =>
+      `A meal can have up to ${limit} characters, with what you already typed. Shorten this by ${excessCount}.`,
+  },
+};

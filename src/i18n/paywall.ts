@@ -1,1 +1,55 @@
-export const paywallStrings = {};
+export const paywallStrings = {
+  title: 'Mealjot Pro',
+  freeEstimateLeft: 'You still have your one free estimate.',
+  freeEstimateUsed: 'You’ve used your free estimate.',
+  expired: (date: string) => `Your subscription ended on ${date}.`,
+  manualIsFree: 'Logging by hand stays free.',
+  active: 'Your subscription is active.',
+  benefits: {
+    estimates: {
+      title: 'Unlimited estimates',
+      description: 'Describe any meal in your own words',
+    },
+    photos: {
+      title: 'Estimates from photos',
+      description: 'Snap the plate, check the numbers',
+    },
+    voice: { title: 'Voice logging', description: 'Up to a minute, hands free' },
+  },
+  plansLabel: 'Plans',
+  loadingPlans: 'Loading plans',
+  plans: {
+    yearly: {
+      name: 'Yearly',
+      price: (price: string) => `${price} / year`,
+      renewal: (price: string) => `Renews at ${price} a year until you cancel.`,
+    },
+    monthly: {
+      name: 'Monthly',
+      price: (price: string) => `${price} / month`,
+      renewal: (price: string) => `Renews at ${price} a month until you cancel.`,
+    },
+  },
+  saving: (percent: number) => `Save ${percent}%`,
+  cancelAnyTime: 'Cancel any time',
+  subscribe: 'Subscribe',
+  subscribing: 'Subscribing…',
+  restore: 'Restore',
+  restoring: 'Restoring…',
+  notNow: 'Not now',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  offlineTitle: 'Internet needed',
+  offlineMessage: 'to see the plans and subscribe.',
+  noPlans: 'No plans are on sale right now. If you already subscribe, tap Restore.',
+  plansFailed: 'Couldn’t load the plans.',
+  purchased: 'Welcome to Mealjot Pro',
+  restored: 'Your subscription is back',
+  notices: {
+    cancelled: 'Purchase cancelled. You haven’t been charged.',
+    refused: 'The store declined the purchase. Check your payment method and try again.',
+    purchaseFailed: 'Couldn’t finish the purchase. If you were charged, tap Restore.',
+    nothingToRestore: 'We found no active subscription to restore.',
+    restoreFailed: 'Couldn’t check for your subscription. Please try again.',
+  },
+};

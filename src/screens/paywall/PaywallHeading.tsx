@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Logo } from '../../components/ui/Logo';
+import { Text } from '../../components/ui/Text';
+import { toLocalDate } from '../../domain/dates';
+import { useFormatters } from '../../hooks/useFormatters';
+import { strings } from '../../i18n';
+import { useAccount } from '../../store/sessionHooks';
+import { spacing } from '../../theme/tokens';
+
+/** The title, and where the account stands: subscribed, expired, or on the free estimate. */
+export function PaywallHeading({ isSubscribed }: { isSubscribed: boolean }) {
+  const { entitlement, freeEstimateUsed } = useAccount();
+  const { formatDate } = useFormatters();
+  const text = strings.paywall;
+
+  function describeAccount(): string {
+    if (isSubscribed || entitlement.pro) return text.active;
+    const freeEstimateNote = freeEstimateUsed
+      ? text.freeEstimateUsed
+      : text.freeEstimateLeft;
+    if (!entitlement.expiresAt) return `${freeEstimateNote}\n${text.manualIsFree}`;
+    const date = formatDate(
+      toLocalDate(new Date(entitlement.expiresAt)),
+      'shortWithYear',
+    );
+    return `${text.expired(date)}\n${freeEstimateUsed ? text.manualIsFree : freeEstimateNote}`;
+  }
+
+  return (
+    <View style={styles.heading}>
+      <Logo size={60} />
+      <Text role="heading" variant="title" isCentered style={styles.title}>
+        {text.title}
+      </Text>
+      <Text color="textMuted" isCentered>
+        {describeAccount()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.xs },
+  title: { marginTop: spacing.sm },
+});

@@ -1,0 +1,29 @@
+import type { Entitlement } from '../../api/apiTypes';
+import { createScreenResult } from '../../navigation/createScreenResult';
+import { useAppNavigation } from '../../navigation/routes';
+import { useSession } from '../../store/sessionHooks';
+
+export const paywallResult = createScreenResult<'proSecured'>();
+
+/** A cached entitlement may have expired since it was fetched. */
+function isCurrent({ pro, expiresAt }: Entitlement): boolean {
+  return pro && (expiresAt === undefined || Date.parse(expiresAt) > Date.now());
+}
+
+/** Both functions resolve to true when the user has Pro and the action can go ahead. */
+export function useProGate() {
+  const navigation = useAppNavigation();
+  const entitlement = useSession().account?.entitlement;
+
+  /** For a 402 response, which overrules the cached entitlement. */
+  async function showPaywall(): Promise<boolean> {
+    navigation.navigate('Paywall');
+    return (await paywallResult.waitForReturn(navigation)) === 'proSecured';
+  }
+
+  async function ensurePro(): Promise<boolean> {
+    return (entitlement !== undefined && isCurrent(entitlement)) || showPaywall();
+  }
+
+  return { ensurePro, showPaywall };
+}
