@@ -55,10 +55,15 @@ func formatDescription(description string) string {
 			segments = append(segments, segment)
 		}
 	}
-	if head := strings.ToLower(segments[0]); len(segments) > 1 && invertedHeads[head] && !strings.Contains(segments[1], "(") {
+	if head := strings.ToLower(segments[0]); len(segments) > 1 && invertedHeads[head] && isPlainQualifier(segments[1], head) {
 		segments = slices.Replace(segments, 0, 2, segments[1]+" "+head)
 	}
 	return CapitalizeText(truncateName(strings.Join(segments, ", ")))
+}
+
+// isPlainQualifier reports whether "qualifier head" reads as a name, unlike "cornbread bread".
+func isPlainQualifier(qualifier, head string) bool {
+	return !strings.Contains(qualifier, "(") && !strings.Contains(strings.ToLower(qualifier), strings.TrimSuffix(head, "s"))
 }
 
 func convertToTitleCase(word string) string {

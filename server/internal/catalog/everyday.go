@@ -76,12 +76,13 @@ func (c *Catalog) parseTableFood(number, portionsText string) (*Food, error) {
 	if err != nil {
 		return nil, err
 	}
-	for _, portion := range c.rows[rowIndex].parsePortions() {
+	row := &c.rows[rowIndex]
+	for _, portion := range row.parsePortions() {
 		if portion.Unit == "cup" || portion.Unit == "tbsp" || portion.Unit == "tsp" {
 			portions = appendNewUnits(portions, portion)
 		}
 	}
-	return &Food{Per100g: c.rows[rowIndex].per100g, Portions: portions}, nil
+	return &Food{Description: row.description, Per100g: row.per100g, Portions: portions}, nil
 }
 
 // parseDish builds a line of dishes.txt and computes its nutrients from the recipe.

@@ -43,6 +43,8 @@ type Food struct {
 	Per100g Nutrients
 	// Portions is never empty. Its first element is the default.
 	Portions []Portion
+	// Description is USDA's wording. It is empty for dishes.
+	Description string
 	// Recipe is set for dishes only.
 	Recipe []Ingredient
 }

@@ -91,7 +91,9 @@ func (i *index) addEverydayFood(entry everydayFood, lineIndex int) {
 func (i *index) addRow(row *tableRow) {
 	head, _, _ := strings.Cut(splitDescription(row.description)[0], "(")
 	headTerms := removeStopTerms(ExtractTerms(head))
-	terms := removeStopTerms(slices.Concat(headTerms, ExtractTerms(row.description)))
+	// A cut with its fat must not match a search for "lean".
+	description := strings.Replace(row.description, "separable lean and fat", "", 1)
+	terms := removeStopTerms(slices.Concat(headTerms, ExtractTerms(description)))
 	prior := rowKindPriors[row.kind]
 	if slices.ContainsFunc(terms, func(term string) bool { return unusualTerms[term] }) {
 		prior += unusualRowPrior
@@ -122,19 +124,32 @@ func (i *index) findCompletions(prefix string) []string {
 	return i.vocabulary[start:end]
 }
 
-// findCorrections returns the indexed terms that are one typo away from an unknown term.
+// findCorrections returns the indexed terms that are one typo away from an unknown term, or two
+// typos away from a long one that has no closer term.
 func (i *index) findCorrections(term string) []string {
-	const minTypoLength = 4
-	if _, isIndexed := i.postings[term]; isIndexed || len(term) < minTypoLength {
+	const minOneTypoLength, minTwoTypoLength = 3, 8
+	if _, isIndexed := i.postings[term]; isIndexed || len(term) < minOneTypoLength {
 		return nil
 	}
-	var corrections []string
-	for _, candidate := range i.vocabulary {
-		if isOneEditApart(term, candidate) || isOneEditApart(term, spellOutTerm(candidate)) {
-			corrections = append(corrections, candidate)
-		}
+	// A short term that starts a known one is unfinished rather than misspelled.
+	if len(term) == minOneTypoLength && len(i.findCompletions(term)) > 0 {
+		return nil
+	}
+	corrections := i.findNearTerms(term, 1)
+	if len(corrections) == 0 && len(term) >= minTwoTypoLength {
+		return i.findNearTerms(term, 2)
 	}
 	return corrections
+}
+
+func (i *index) findNearTerms(term string, editCount int) []string {
+	var nearTerms []string
+	for _, candidate := range i.vocabulary {
+		if isWithinEdits(term, candidate, editCount) || isWithinEdits(term, spellOutTerm(candidate), editCount) {
+			nearTerms = append(nearTerms, candidate)
+		}
+	}
+	return nearTerms
 }
 
 // spellOutTerm restores the ending that stemWord removed from a term. A typo in that ending, as in

@@ -22,6 +22,7 @@ var (
 	fractionGlyphs = map[int]string{25: "¼", 33: "⅓", 50: "½", 66: "⅔", 67: "⅔", 75: "¾"}
 	// invariantUnits have no plural form.
 	invariantUnits = NewWordSet("g kg ml l cl dl oz lb tbsp tsp small medium large mini whole personal shrimp")
+	unitPrefixes   = NewWordSet("mini small large hot corn")
 	irregularUnits = map[string]string{"half": "halves", "leaf": "leaves", "loaf": "loaves", "potato": "potatoes", "tomato": "tomatoes"}
 )
 
@@ -52,10 +53,13 @@ func formatAmount(amount float64) string {
 }
 
 func pluralizeUnit(unit string) string {
+	if size, sizedUnit, isSized := strings.Cut(unit, " "); isSized && unitPrefixes[size] {
+		return size + " " + pluralizeUnit(sizedUnit)
+	}
 	switch {
 	case irregularUnits[unit] != "":
 		return irregularUnits[unit]
-	case invariantUnits[unit], unit != "hot dog" && strings.Contains(unit, " "):
+	case invariantUnits[unit], strings.Contains(unit, " "):
 		return unit
 	case hasAnySuffix(unit, "ss", "ch", "sh", "x"):
 		return unit + "es"

@@ -3,6 +3,7 @@ package catalog
 import (
 	"cmp"
 	"math/bits"
+	"regexp"
 	"slices"
 	"strings"
 )
@@ -29,6 +30,9 @@ const (
 var qualifierTerms = NewWordSet(joinTerms(ExtractTerms(`fresh plain cooked boiled steamed grilled baked roasted
 	homemade organic sliced chopped diced large small medium regular slice piece cup bowl glass can`)))
 
+// leadingAmountPattern matches the "2" of "2 eggs" and the "100 g" of "100 g rice".
+var leadingAmountPattern = regexp.MustCompile(`(?i)^\s*[\d.,/½¼¾]+\s*(g|kg|ml|oz|x)?\s+(\pL)`)
+
 // match accumulates what the query terms found in one document.
 type match struct {
 	documentIndex uint16
@@ -40,7 +44,10 @@ type match struct {
 // Search returns at most limit foods for what a user has typed so far, best first.
 func (c *Catalog) Search(query string, limit int) []*Food {
 	terms := ExtractTerms(query)
-	terms = c.repairCompounds(terms[:min(len(terms), maxQueryTermCount)])
+	if _, isName := c.LookUp(terms); !isName {
+		terms = ExtractTerms(leadingAmountPattern.ReplaceAllString(query, "$2"))
+		terms = c.repairCompounds(terms[:min(len(terms), maxQueryTermCount)])
+	}
 	namedFood, _ := c.LookUp(terms)
 	matches := c.index.rankMatches(c.index.collectMatches(removeStopTerms(terms), true), namedFood)
 
@@ -89,9 +96,6 @@ func (c *Catalog) CorrectTerm(term string) []string {
 
 // repairCompounds joins "water melon" and splits "icecream".
 func (c *Catalog) repairCompounds(terms []string) []string {
-	if _, isName := c.LookUp(terms); isName {
-		return terms
-	}
 	var repaired []string
 	for _, term := range terms {
 		if last := len(repaired) - 1; last >= 0 && c.index.everydayTerms[repaired[last]+term] {

@@ -86,10 +86,11 @@ func (r *tableRow) buildFood() *Food {
 		portions = slices.Insert(portions, 0, hundredGrams)
 	}
 	return &Food{
-		ID:       "usda-" + r.number,
-		Name:     formatDescription(r.description),
-		Per100g:  r.per100g,
-		Portions: appendNewUnits(portions, hundredGrams),
+		ID:          "usda-" + r.number,
+		Name:        formatDescription(r.description),
+		Description: r.description,
+		Per100g:     r.per100g,
+		Portions:    appendNewUnits(portions, hundredGrams),
 	}
 }
 

@@ -101,24 +101,24 @@ func removeStopTerms(terms []string) []string {
 	return kept
 }
 
-// isOneEditApart reports whether one insertion, deletion, substitution or swap of adjacent bytes
-// turns first into second.
-func isOneEditApart(first, second string) bool {
-	if len(first) > len(second) {
-		first, second = second, first
-	}
-	if len(second)-len(first) > 1 || first == second {
+// isWithinEdits reports whether at most editCount insertions, deletions, substitutions or swaps of
+// adjacent bytes turn first into second.
+func isWithinEdits(first, second string, editCount int) bool {
+	if max(len(first)-len(second), len(second)-len(first)) > editCount {
 		return false
 	}
-	index := 0
-	for index < len(first) && first[index] == second[index] {
-		index++
+	for first != "" && second != "" && first[0] == second[0] {
+		first, second = first[1:], second[1:]
 	}
-	if len(first) < len(second) {
-		return first[index:] == second[index+1:]
-	}
-	if first[index+1:] == second[index+1:] {
+	if first == "" || second == "" {
 		return true
 	}
-	return first[index] == second[index+1] && first[index+1] == second[index] && first[index+2:] == second[index+2:]
+	if editCount == 0 {
+		return false
+	}
+	isSwap := len(first) > 1 && len(second) > 1 && first[0] == second[1] && first[1] == second[0]
+	return isWithinEdits(first[1:], second[1:], editCount-1) ||
+		isWithinEdits(first[1:], second, editCount-1) ||
+		isWithinEdits(first, second[1:], editCount-1) ||
+		isSwap && isWithinEdits(first[2:], second[2:], editCount-1)
 }

@@ -1,0 +1,95 @@
+package textestimator
+
+import (
+	"cmp"
+	"slices"
+
+	"mealjot/server/internal/catalog"
+)
+
+// mergeFoodlessPhrases folds phrases that hold only a quantity or a preparation into their food:
+// "rice, cooked, 150 g" and "100 g of peeled and boiled potatoes" are one phrase each.
+func mergeFoodlessPhrases(phrases []*phrase) []*phrase {
+	var merged []*phrase
+	for index, current := range phrases {
+		var previous, next *phrase
+		if len(merged) > 0 {
+			previous = merged[len(merged)-1]
+		}
+		if index+1 < len(phrases) {
+			next = phrases[index+1]
+		}
+		canPrecedeNext := next != nil && !next.isStated() && next.joiner == joinerList
+		switch {
+		case current.namesFood():
+			merged = append(merged, current)
+		case current.joiner == joinerWithout:
+		case canPrecedeNext && (previous == nil || current.isStated() && len(current.words) > 0):
+			next.joiner, next.quantity, next.words = current.joiner, current.quantity, slices.Concat(current.words, next.words)
+		case previous != nil:
+			findLastFood(merged).addDetails(current)
+		case next != nil && !next.isStated() && (current.unit != "" || current.measureUnit != ""):
+			next.quantity = current.quantity
+		}
+	}
+	return merged
+}
+
+// findLastFood skips exclusions, so that the weight in "tea without sugar, 200 g" goes to the tea.
+func findLastFood(phrases []*phrase) *phrase {
+	index := len(phrases) - 1
+	for index > 0 && phrases[index].joiner == joinerWithout {
+		index--
+	}
+	return phrases[index]
+}
+
+// addDetails copies what p does not state from a foodless phrase that follows it.
+func (p *phrase) addDetails(details *phrase) {
+	if details.joiner == joinerList {
+		p.words = slices.Concat(details.words, p.words)
+	}
+	switch {
+	case details.measureUnit != "" && p.measureUnit == "":
+		p.measure, p.measureUnit = details.measure, details.measureUnit
+		p.isMeasurePerCount, p.isMeasureTrailing = details.isMeasurePerCount && !details.hasCount, true
+	case details.joiner != joinerList && details.joiner != joinerBreak:
+		// "In a bowl" and "as a quick snack" are not amounts.
+	case details.unit != "" && p.unit == "" && p.count <= 1, details.hasCount && !p.isStated():
+		p.count, p.hasCount, p.unit = details.count, details.hasCount, details.unit
+	}
+	p.size = cmp.Or(p.size, details.size)
+}
+
+var (
+	// alwaysSharedTerms end names whose fillings are usually listed: "ham and tomato sandwich".
+	alwaysSharedTerms = newTermSet("sandwich toastie panini wrap sub omelette smoothie quesadilla")
+	// sometimesSharedTerms do so only if the last filling forms no known name: "steak and Greek salad" is two foods.
+	sometimesSharedTerms = newTermSet("salad soup pie pizza bagel baguette croissant burrito taco curry stew risotto pasta muffin cake tart quiche frittata fry casserole bake")
+	neverFillingTerms    = newTermSet("fries chips crisps toast bread rice coffee tea juice cola coke soda water beer wine soup salad cookie")
+)
+
+// mergeSharedHeads joins the fillings before a shared noun into its phrase.
+func mergeSharedHeads(foods *catalog.Catalog, phrases []*phrase) []*phrase {
+	var merged []*phrase
+	for _, current := range phrases {
+		terms := collectTerms(current.words)
+		_, isKnownName := foods.LookUp(terms)
+		head := terms[len(terms)-1]
+		isShared := len(terms) > 1 && (alwaysSharedTerms[head] || sometimesSharedTerms[head] && !isKnownName)
+		for isShared && len(merged) > 0 && current.joiner == joinerList && !current.isStated() && isFilling(foods, merged[len(merged)-1]) {
+			previous := merged[len(merged)-1]
+			merged = merged[:len(merged)-1]
+			current.joiner, current.quantity, current.words = previous.joiner, previous.quantity, slices.Concat(previous.words, current.words)
+		}
+		merged = append(merged, current)
+	}
+	return merged
+}
+
+func isFilling(foods *catalog.Catalog, candidate *phrase) bool {
+	terms := collectTerms(candidate.words)
+	mentions := findMentions(foods, candidate.words)
+	isCountedItself := candidate.count > 1 && isPlural(candidate.words[len(candidate.words)-1].word)
+	return len(mentions) == 1 && mentions[0].food.Recipe == nil && !neverFillingTerms[terms[len(terms)-1]] && !isCountedItself
+}
