@@ -10,7 +10,11 @@ describe('findFrequentMeals', () => {
       buildMealOf(name),
     );
     const actual = findFrequentMeals(meals, [], 'breakfast');
-    expect(actual.map(({ items }) => items[0]?.name)).toEqual(['Oats', 'Bagel', 'Yogurt']);
+    expect(actual.map(({ items }) => items[0]?.name)).toEqual([
+      'Oats',
+      'Bagel',
+      'Yogurt',
+    ]);
   });
 
   it('represents meals of the same foods by the latest', () => {
@@ -25,7 +29,10 @@ describe('findFrequentMeals', () => {
 
   it('counts linked meals and meals of the same foods toward a favorite', () => {
     const expected = buildFavorite();
-    const meals = [buildMealOf('Egg'), { ...buildMealOf('Jam'), favoriteId: expected.id }];
+    const meals = [
+      buildMealOf('Egg'),
+      { ...buildMealOf('Jam'), favoriteId: expected.id },
+    ];
     expect(findFrequentMeals(meals, [expected], 'breakfast')).toEqual([expected]);
   });
 

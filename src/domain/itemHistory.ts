@@ -73,7 +73,8 @@ export function searchItemHistory(
   for (const { normalizedName: name, item } of history) {
     if (!matchesSearchTerms(name, terms)) continue;
     if (name === phrase) exactMatches.push(item);
-    else if (name.startsWith(phrase) || name.includes(` ${phrase}`)) prefixMatches.push(item);
+    else if (name.startsWith(phrase) || name.includes(` ${phrase}`))
+      prefixMatches.push(item);
     else otherMatches.push(item);
   }
   return exactMatches.concat(prefixMatches, otherMatches).slice(0, limit);

@@ -1,5 +1,7 @@
 import {
+  createMealTime,
   serializeClockTime,
+  toInstant,
   type ClockTime,
   type LocalDate,
   type MealTime,
@@ -58,13 +60,27 @@ export function createFavorite(
   return { id: createId(), name, items: copyItems(items), createdAt: now.toISOString() };
 }
 
-/** Sets the day and the clock time as read where the meal was eaten, not where the phone is. */
+/** Sets the day and the clock time as read where the meal was eaten. */
 export function changeMealTime(
-  { utcOffsetMinutes }: MealTime,
+  { eatenAt, utcOffsetMinutes }: MealTime,
   localDate: LocalDate,
   time: ClockTime,
 ): MealTime {
+  // In the phone's own time zone the offset follows daylight-saving changes.
+  if (createMealTime(new Date(eatenAt)).utcOffsetMinutes === utcOffsetMinutes) {
+    return createMealTime(toInstant(localDate, time));
+  }
   const instant = new Date(`${localDate}T${serializeClockTime(time)}:00Z`);
   instant.setUTCMinutes(instant.getUTCMinutes() - utcOffsetMinutes);
   return { eatenAt: instant.toISOString(), localDate, utcOffsetMinutes };
+}
+
+/** Compares the fields that the meal editor can change. */
+export function areMealsEqual(first: Meal, second: Meal): boolean {
+  return (
+    first.eatenAt === second.eatenAt &&
+    first.mealType === second.mealType &&
+    first.photoPath === second.photoPath &&
+    haveEqualItems(first.items, second.items)
+  );
 }

@@ -19,7 +19,9 @@ describe('getDefaultMealTime', () => {
   const now = new Date(2027, 0, 10, 8, 10);
 
   it('uses the current time today', () => {
-    expect(getDefaultMealTime('2027-01-10', 'dinner', now).eatenAt).toBe(now.toISOString());
+    expect(getDefaultMealTime('2027-01-10', 'dinner', now).eatenAt).toBe(
+      now.toISOString(),
+    );
   });
 
   it('uses the typical time of the meal type on another day', () => {

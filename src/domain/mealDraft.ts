@@ -95,7 +95,9 @@ export function createEstimateRequest(draft: MealDraft): EstimateRequest {
 export function startEstimate(draft: MealDraft, request: EstimateRequest): MealDraft {
   const unansweredRequests = [
     request,
-    ...draft.unansweredRequests.filter(({ requestId }) => requestId !== request.requestId),
+    ...draft.unansweredRequests.filter(
+      ({ requestId }) => requestId !== request.requestId,
+    ),
   ].slice(0, MAX_UNANSWERED_REQUEST_COUNT);
   return { ...draft, status: 'estimating', unansweredRequests };
 }
@@ -131,5 +133,11 @@ export function completeEstimate(
     photoPath: request.photoPath,
     items,
   };
-  return { ...draft, status: 'estimated', unansweredRequests: [], meal, isMealEdited: false };
+  return {
+    ...draft,
+    status: 'estimated',
+    unansweredRequests: [],
+    meal,
+    isMealEdited: false,
+  };
 }

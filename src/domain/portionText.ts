@@ -45,7 +45,7 @@ function parseQuantity(text: string, languageTag: string) {
 function formatQuantity(value: number, unitText: string, languageTag: string): string {
   const integerPart = Math.floor(value);
   const [glyph] =
-    [...FRACTIONS].find(([, fraction]) => Math.abs(value % 1 - fraction) < 0.005) ?? [];
+    [...FRACTIONS].find(([, fraction]) => Math.abs((value % 1) - fraction) < 0.005) ?? [];
   if (glyph && !METRIC_UNIT_PATTERN.test(unitText)) return `${integerPart || ''}${glyph}`;
   return formatTypedNumber(value, languageTag, value < 1 ? 2 : 1);
 }
@@ -53,7 +53,8 @@ function formatQuantity(value: number, unitText: string, languageTag: string): s
 function inflectUnit(unitText: string, isPlural: boolean): string {
   return unitText.replace(
     /[a-z]+/i,
-    (word) => UNIT_FORMS.find((forms) => forms.includes(word))?.[isPlural ? 1 : 0] ?? word,
+    (word) =>
+      UNIT_FORMS.find((forms) => forms.includes(word))?.[isPlural ? 1 : 0] ?? word,
   );
 }
 

@@ -63,7 +63,11 @@ describe('multiplyPortion', () => {
 
   it('multiplies typed grams', () => {
     const actual = multiplyPortion(changeGrams(edit, 150), 2);
-    expect(actual.current).toMatchObject({ portionText: '6 large', grams: 300, kcal: 429 });
+    expect(actual.current).toMatchObject({
+      portionText: '6 large',
+      grams: 300,
+      kcal: 429,
+    });
   });
 
   it('scales an item without grams', () => {

@@ -29,13 +29,20 @@ function scaleAmounts(amounts: ItemAmounts, factor: number, languageTag: string)
 
 export function startPortionEdit(amounts: ItemAmounts, languageTag: string): PortionEdit {
   const current = scaleAmounts(amounts, 1, languageTag);
-  return { baseline: current, factor: 1, current, isPortionTextTyped: false, languageTag };
+  return {
+    baseline: current,
+    factor: 1,
+    current,
+    isPortionTextTyped: false,
+    languageTag,
+  };
 }
 
 /** Scales to `grams`. Without grams on either side, only the grams change. */
 export function changeGrams(edit: PortionEdit, grams: number | undefined): PortionEdit {
   const { baseline, factor, languageTag } = edit;
-  const nextFactor = baseline.grams && grams !== undefined ? grams / baseline.grams : factor;
+  const nextFactor =
+    baseline.grams && grams !== undefined ? grams / baseline.grams : factor;
   const current = { ...scaleAmounts(baseline, nextFactor, languageTag), grams };
   if (edit.isPortionTextTyped) current.portionText = edit.current.portionText;
   return { ...edit, current };

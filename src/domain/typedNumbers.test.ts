@@ -10,7 +10,14 @@ import {
 } from './typedNumbers';
 
 const FUZZ_OPTIONS = { seed: 20270110, numRuns: 500 };
-const languageTags = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'ar-EG', 'hi-IN');
+const languageTags = fc.constantFrom(
+  'en-US',
+  'de-DE',
+  'fr-FR',
+  'de-CH',
+  'ar-EG',
+  'hi-IN',
+);
 
 describe('parseTypedNumber', () => {
   it.each([
