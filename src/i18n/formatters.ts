@@ -25,6 +25,8 @@ const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
   /** Jan 14, 2027 */
   shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  /** January 2027 */
+  month: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -1,3 +1,58 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { SearchField } from '../../components/ui/SearchField';
+import { strings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+import { JournalList } from './JournalList';
+import type { JournalFilter } from './journalRows';
+import { MealTypeFilter } from './MealTypeFilter';
+
+const NO_FILTER: JournalFilter = { query: '' };
+
 export function JournalScreen() {
-  return null;
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState(NO_FILTER);
+  // The list follows in a render of lower priority, so typing never waits for it.
+  const deferredFilter = useDeferredValue(filter);
+  const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          title={strings.journal.title}
+          action={
+            <IconButton
+              icon="star-outline"
+              label={strings.journal.favorites}
+              onPress={() => navigation.navigate('Favorites')}
+            />
+          }
+        />
+      }
+    >
+      <View style={styles.search}>
+        <SearchField
+          label={strings.journal.search}
+          value={filter.query}
+          onChangeText={(query) => setFilter({ ...filter, query })}
+        />
+      </View>
+      <MealTypeFilter
+        value={filter.mealType}
+        onChange={(mealType) => setFilter({ ...filter, mealType })}
+      />
+      <JournalList filter={deferredFilter} onClearFilter={clearFilter} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+});

@@ -1,3 +1,112 @@
-export function TodayScreen() {
-  return null;
+import { useState } from 'react';
+
+import { MealRowSkeleton } from '../../components/nutrition/MealRow';
+import { Banner } from '../../components/ui/Banner';
+import { DateTimeSheet } from '../../components/ui/DateTimeSheet';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { MenuGroup } from '../../components/ui/MenuGroup';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { toInstant, toLocalDate, type LocalDate } from '../../domain/dates';
+import { sumMealNutrients } from '../../domain/nutrition';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useFormatters } from '../../hooks/useFormatters';
+import { strings } from '../../i18n';
+import { useAppNavigation, type TabProps } from '../../navigation/routes';
+import { useMealsInRange } from '../../store/journalHooks';
+import { useSession } from '../../store/sessionHooks';
+import { DayMeals } from './DayMeals';
+import { DaySummary } from './DaySummary';
+import { WeekStrip } from './WeekStrip';
+
+export function TodayScreen({ route, navigation: tabNavigation }: TabProps<'Today'>) {
+  const navigation = useAppNavigation();
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const { status } = useSession();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const currentDate = useCurrentDate();
+  const date = route.params?.date ?? currentDate;
+  const { meals, isLoaded } = useMealsInRange(date, date);
+  const { empty, sessionExpired } = strings.today;
+
+  // The current day is stored as no date, so that the screen moves on at midnight.
+  function selectDate(nextDate: LocalDate) {
+    tabNavigation.setParams({ date: nextDate === currentDate ? undefined : nextDate });
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          overline={formatDate(date, 'long')}
+          title={formatRelativeDate(date, currentDate)}
+          action={
+            <>
+              {date !== currentDate && (
+                <IconButton
+                  icon="return-up-forward"
+                  label={strings.today.backToToday}
+                  color="primary"
+                  variant="tinted"
+                  onPress={() => selectDate(currentDate)}
+                />
+              )}
+              <IconButton
+                icon="calendar-outline"
+                label={strings.today.pickDay}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            </>
+          }
+        />
+      }
+    >
+      {status === 'expired' && (
+        <Banner
+          icon="lock-closed"
+          message={sessionExpired.message}
+          action={{
+            label: sessionExpired.action,
+            onPress: () => navigation.navigate('SignIn'),
+          }}
+        />
+      )}
+      <WeekStrip
+        selectedDate={date}
+        currentDate={currentDate}
+        onSelectDate={selectDate}
+      />
+      <DaySummary totals={sumMealNutrients(meals)} />
+      <DayMeals meals={meals} />
+      {meals.length === 0 && !isLoaded && (
+        <MenuGroup>
+          <MealRowSkeleton />
+          <MealRowSkeleton />
+        </MenuGroup>
+      )}
+      {meals.length === 0 && isLoaded && (
+        <EmptyState
+          icon="restaurant"
+          title={empty.title}
+          message={empty.message}
+          action={{
+            label: empty.action,
+            icon: 'add',
+            onPress: () => navigation.navigate('AddMeal', route.params),
+          }}
+        />
+      )}
+      <DateTimeSheet
+        isOpen={isPickerOpen}
+        title={strings.today.pickDay}
+        mode="date"
+        value={toInstant(date)}
+        maximumDate={toInstant(currentDate, { hour: 23, minute: 59 })}
+        confirmLabel={strings.today.showDay}
+        onConfirm={(instant) => selectDate(toLocalDate(instant))}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,126 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MealRowSkeleton } from '../../components/nutrition/MealRow';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { TAB_CONTENT_INSET } from '../../components/ui/Screen';
+import type { LocalDate } from '../../domain/dates';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useFavoriteNames } from '../../hooks/useFavoriteNames';
+import { strings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useTargets } from '../../store/journalHooks';
+import { spacing } from '../../theme/tokens';
+import { DayHeader } from './DayHeader';
+import type { JournalFilter, JournalRow } from './journalRows';
+import { MealEntry } from './MealEntry';
+import { useJournalRows } from './useJournalRows';
+
+interface JournalListProps {
+  filter: JournalFilter;
+  onClearFilter: () => void;
+}
+
+const getRowKey = (row: JournalRow) => row.key;
+const getRowType = (row: JournalRow) => row.type;
+
+export const JournalList = memo(function JournalList({
+  filter,
+  onClearFilter,
+}: JournalListProps) {
+  const navigation = useAppNavigation();
+  const currentDate = useCurrentDate();
+  const favoriteNames = useFavoriteNames();
+  const { kcal: targetKcal } = useTargets();
+  const { rows, isLoaded, isJournalEmpty, loadNextPage } = useJournalRows(
+    filter,
+    favoriteNames,
+  );
+  const listRef = useRef<FlashListRef<JournalRow>>(null);
+  const { empty, noResults } = strings.journal;
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filter]);
+
+  const openDay = useCallback(
+    (date: LocalDate) =>
+      navigation.navigate('Tabs', {
+        screen: 'Today',
+        params: { date: date === currentDate ? undefined : date },
+      }),
+    [navigation, currentDate],
+  );
+  const openMeal = useCallback(
+    (mealId: string) => navigation.navigate('MealDetail', { mealId }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item: row }: { item: JournalRow }) =>
+      row.type === 'day' ? (
+        <DayHeader
+          row={row}
+          currentDate={currentDate}
+          targetKcal={targetKcal}
+          onPress={openDay}
+        />
+      ) : (
+        <MealEntry
+          row={row}
+          favoriteName={favoriteNames.get(row.meal.favoriteId)}
+          onPress={openMeal}
+        />
+      ),
+    [currentDate, targetKcal, favoriteNames, openDay, openMeal],
+  );
+
+  const emptyState = isJournalEmpty ? (
+    <EmptyState
+      icon="book"
+      title={empty.title}
+      message={empty.message}
+      action={{
+        label: empty.action,
+        icon: 'add',
+        onPress: () => navigation.navigate('AddMeal'),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="search"
+      title={noResults.title}
+      message={noResults.message}
+      action={{ label: noResults.action, onPress: onClearFilter }}
+    />
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      // New meals arrive at the top and must be visible there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={isLoaded ? emptyState : null}
+      ListFooterComponent={isLoaded ? null : MealRowSkeleton}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: TAB_CONTENT_INSET,
+  },
+});
