@@ -2,7 +2,7 @@ import { LIMITS, type Range, type UnitSystem } from './records';
 
 const KG_PER_POUND = 0.45359237;
 const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 export const WEIGHT_UNIT_SYMBOLS = { metric: 'kg', imperial: 'lb' } as const;
 

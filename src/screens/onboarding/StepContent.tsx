@@ -1,0 +1,57 @@
+import { NutritionSummary } from '../../components/nutrition/NutritionSummary';
+import { MenuGroup } from '../../components/ui/MenuGroup';
+import { MenuRow } from '../../components/ui/MenuRow';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { UNIT_SYSTEMS } from '../../domain/records';
+import { strings } from '../../i18n';
+import { MeasurementFields } from '../profile/MeasurementFields';
+import { ChoiceList, PregnancyField } from '../profile/ProfileFields';
+import { SuggestionBreakdown } from '../targets/SuggestionBreakdown';
+import type { Onboarding } from './useOnboarding';
+
+const text = strings.onboarding;
+const UNIT_OPTIONS = UNIT_SYSTEMS.map((value) => ({ value, label: text.units[value] }));
+
+export function StepContent({ onboarding }: { onboarding: Onboarding }) {
+  const { step, control, units, suggestion, changeUnits } = onboarding;
+
+  switch (step) {
+    case 'sex':
+    case 'activity':
+      return <ChoiceList control={control} name={step} />;
+    case 'measurements':
+      return (
+        <>
+          <SegmentedControl
+            label={text.unitsLabel}
+            options={UNIT_OPTIONS}
+            value={units}
+            onChange={changeUnits}
+          />
+          <MeasurementFields control={control} units={units} />
+        </>
+      );
+    case 'pregnancy':
+      return <PregnancyField control={control} />;
+    case 'notice':
+      return (
+        <MenuGroup>
+          <MenuRow icon="analytics" iconColor="carbs" {...text.notice.estimates} />
+          <MenuRow icon="create" {...text.notice.review} />
+          <MenuRow icon="medkit" iconColor="protein" {...text.notice.doctor} />
+        </MenuGroup>
+      );
+    case 'targets':
+      return (
+        suggestion && (
+          <>
+            <NutritionSummary
+              nutrients={suggestion.targets}
+              kcalCaption={strings.targets.kcalCaption}
+            />
+            <SuggestionBreakdown suggestion={suggestion} units={units} />
+          </>
+        )
+      );
+  }
+}

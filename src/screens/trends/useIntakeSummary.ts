@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+
+import type { LocalDate } from '../../domain/dates';
+import { type IntakeSummary, summarizeIntake } from '../../domain/intakeSummary';
+import { useMealsInRange } from '../../store/journalHooks';
+
+/** Returns undefined while a month of the range is still being read from storage. */
+export function useIntakeSummary(
+  startDate: LocalDate,
+  endDate: LocalDate,
+): IntakeSummary | undefined {
+  const { meals, isLoaded } = useMealsInRange(startDate, endDate);
+  return useMemo(
+    () => (isLoaded ? summarizeIntake(meals, startDate, endDate) : undefined),
+    [isLoaded, meals, startDate, endDate],
+  );
+}
