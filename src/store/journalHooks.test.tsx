@@ -90,3 +90,12 @@ test('actions of the previous account cannot write to the next one', async () =>
 
   expect(await listAllMeals()).toEqual([]);
 });
+
+test('useTargets hides suggested targets during pregnancy', async () => {
+  const { result } = await renderStoreHook(useTargets, {
+    targets: { kcal: 1815, source: 'suggested' },
+    profile: { pregnantOrBreastfeeding: true },
+  });
+
+  expect(result.current.kcal).toBeUndefined();
+});

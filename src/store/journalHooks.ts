@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import {
-  DEFAULT_PROFILE,
-  DEFAULT_TARGETS,
-  type Favorite,
-  type Meal,
-  type Preferences,
-  type Profile,
-  type Stored,
-  type Targets,
-  type WeightEntry,
+import type {
+  Favorite,
+  Meal,
+  Preferences,
+  Profile,
+  Stored,
+  Targets,
+  WeightEntry,
 } from '../domain/records';
 import { createJournalActions, type JournalActions } from './journal/journalActions';
 import { listPartitions } from './journal/partitions';
@@ -20,7 +18,9 @@ import {
   selectFavoriteUses,
   selectMealMonths,
   selectMealsInRange,
+  selectProfile,
   selectRecord,
+  selectTargets,
   type MealMonth,
 } from './journal/selectors';
 import { useStores } from './StoreProvider';
@@ -73,11 +73,11 @@ export function useWeights(): Stored<WeightEntry>[] {
 }
 
 export function useTargets(): Targets {
-  return useJournalState((state) => selectRecord(state, 'targets')) ?? DEFAULT_TARGETS;
+  return useJournalState(selectTargets);
 }
 
 export function useProfile(): Profile {
-  return useJournalState((state) => selectRecord(state, 'profiles')) ?? DEFAULT_PROFILE;
+  return useJournalState(selectProfile);
 }
 
 export function usePreferences(): Preferences {

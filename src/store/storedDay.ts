@@ -1,8 +1,8 @@
-import { DEFAULT_TARGETS, type Meal, type Targets } from '../domain/records';
+import type { Meal, Targets } from '../domain/records';
 import type { KeyValueStorage } from '../services/storage';
 import { createEmptyJournalState, type JournalState } from './journal/journalState';
 import { getMonthPartitionKey, getPartitionSchema } from './journal/partitions';
-import { selectMealsInRange, selectRecord } from './journal/selectors';
+import { selectMealsInRange, selectTargets } from './journal/selectors';
 import { decodeValue } from './storageFormat';
 import { getJournalPrefix } from './storageKeys';
 import { readStoredSession } from './storedSession';
@@ -33,10 +33,11 @@ export async function readStoredDay(
     partitions: {
       [monthKey]: await readPartition(monthKey),
       targets: await readPartition('targets'),
+      profiles: await readPartition('profiles'),
     },
   };
   return {
     meals: selectMealsInRange(state, date, date),
-    targets: selectRecord(state, 'targets') ?? DEFAULT_TARGETS,
+    targets: selectTargets(state),
   };
 }

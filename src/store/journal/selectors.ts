@@ -1,5 +1,15 @@
 import { SINGLETON_ID } from '../../domain/ids';
-import type { Favorite, Meal, Stored, WeightEntry } from '../../domain/records';
+import {
+  DEFAULT_PROFILE,
+  DEFAULT_TARGETS,
+  type Favorite,
+  type Meal,
+  type Profile,
+  type Stored,
+  type Targets,
+  type WeightEntry,
+} from '../../domain/records';
+import { areTargetsAllowed } from '../../domain/targetSuggestion';
 import { memoizeByReference } from '../memoize';
 import type { RecordContents, RecordType } from './journalRecord';
 import type { JournalState } from './journalState';
@@ -49,6 +59,16 @@ export function selectRecord<Type extends RecordType>(
   return record?.deletedAt
     ? undefined
     : (record as Stored<RecordContents[Type]> | undefined);
+}
+
+export function selectProfile(state: JournalState): Profile {
+  return selectRecord(state, 'profiles') ?? DEFAULT_PROFILE;
+}
+
+/** Targets suggested on one device are void once another has synced a pregnancy. */
+export function selectTargets(state: JournalState): Targets {
+  const targets = selectRecord(state, 'targets') ?? DEFAULT_TARGETS;
+  return areTargetsAllowed(targets, selectProfile(state)) ? targets : DEFAULT_TARGETS;
 }
 
 /** Filters `keys` to the months from `startDate` to `endDate`. */
