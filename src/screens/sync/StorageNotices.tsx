@@ -16,7 +16,7 @@ function describePartitions(keys: readonly string[], { formatDate }: Formatters)
     const type = getPartitionType(key);
     if (type !== 'meals') return strings.sync.otherParts[type];
     return strings.sync.formatMonthMeals(
-      formatDate(`${getPartitionPeriod(key)}-01`, 'shortWithYear'),
+      formatDate(`${getPartitionPeriod(key)}-01`, 'month'),
     );
   });
   return [...new Set(descriptions)].join(', ');

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useSession } from '../../store/sessionHooks';
 import { useJournalState } from '../../store/useJournalState';
@@ -8,7 +8,7 @@ import { UnreadableStorageScreen } from './UnreadableStorageScreen';
 
 /** Shows `children` only when the journal behind them is complete, never empty by error. */
 export function SyncGate({ children }: { children: ReactNode }) {
-  const { status, account } = useSession();
+  const { status } = useSession();
   const hasCompletedFirstDownload = useJournalState(
     (state) => state.progress.hasCompletedFirstDownload,
   );
@@ -16,10 +16,9 @@ export function SyncGate({ children }: { children: ReactNode }) {
   if (status === 'unreadable') return <UnreadableStorageScreen />;
   if (status === 'signedIn' && !hasCompletedFirstDownload) return <FirstDownloadScreen />;
   return (
-    // The key discards the screens' state when the account changes.
-    <Fragment key={account?.id}>
+    <>
       {children}
       <StorageNotices />
-    </Fragment>
+    </>
   );
 }
