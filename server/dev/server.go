@@ -14,12 +14,8 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"mealjot/server/dev/standin"
-	"mealjot/server/internal/ai"
 	"mealjot/server/internal/app"
-	"mealjot/server/internal/config"
-	"mealjot/server/internal/estimate"
 	"mealjot/server/internal/job"
-	"mealjot/server/internal/transcription"
 )
 
 // Fixed, so that sessions survive a restart.
@@ -36,8 +32,8 @@ type devServer struct {
 }
 
 func startDevServer(ctx context.Context, pool *pgxpool.Pool, settings settings) (*devServer, error) {
-	estimator, estimatorErr := selectEstimator(settings.AI)
-	transcriber, transcriberErr := selectTranscriber(settings.AI)
+	estimator, estimatorErr := standin.SelectEstimator(settings.AI)
+	transcriber, transcriberErr := standin.SelectTranscriber(settings.AI)
 	appleClient, appleErr := settings.Apple.NewClient()
 	if err := errors.Join(estimatorErr, transcriberErr, appleErr); err != nil {
 		return nil, err
@@ -77,18 +73,4 @@ func (s *devServer) close() {
 	s.queue.Close()
 	s.redis.Close()
 	s.Close()
-}
-
-func selectEstimator(settings config.AI) (estimate.Estimator, error) {
-	if settings.Model != "" {
-		return ai.NewEstimator(settings.EstimatorConfig()), settings.ValidateEstimator()
-	}
-	return standin.SampleEstimator{}, nil
-}
-
-func selectTranscriber(settings config.AI) (transcription.Transcriber, error) {
-	if settings.TranscriptionModel != "" {
-		return ai.NewTranscriber(settings.TranscriberConfig()), settings.ValidateTranscriber()
-	}
-	return standin.SampleTranscriber{}, nil
 }

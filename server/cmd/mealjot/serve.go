@@ -27,7 +27,7 @@ func serve(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel.Level}))
 	redisOptions, redisErr := settings.ParseRedisURL()
 	photoStore, s3Err := settings.S3.NewStore()
 	mailer, smtpErr := settings.SMTP.NewSender()

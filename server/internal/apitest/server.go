@@ -58,3 +58,8 @@ func startServer(t testing.TB, options app.Options, clock *testdb.Clock) *Server
 	t.Cleanup(listener.Close)
 	return &Server{App: application, URL: listener.URL, Clock: clock, t: t, options: options}
 }
+
+// Connect returns a Server for an instance that the test started at url. It has no Clock.
+func Connect(t testing.TB, application *app.App, url string) *Server {
+	return &Server{App: application, URL: url, t: t}
+}

@@ -26,17 +26,28 @@ type Database struct {
 // Config holds the settings of `mealjot serve`.
 type Config struct {
 	Database       Database
-	Host           string     `env:"HOST"`
-	Port           uint16     `env:"PORT" envDefault:"8080"`
-	MetricsAddress string     `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
-	TokenSecret    string     `env:"TOKEN_SECRET"`
-	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
-	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
-	RedisURL       string     `env:"REDIS_URL"`
+	Host           string   `env:"HOST"`
+	Port           uint16   `env:"PORT" envDefault:"8080"`
+	MetricsAddress string   `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
+	TokenSecret    string   `env:"TOKEN_SECRET"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	LogLevel       LogLevel `env:"LOG_LEVEL" envDefault:"info"`
+	RedisURL       string   `env:"REDIS_URL"`
 	AI             AI
 	S3             S3
 	SMTP           SMTP
 	Apple          Apple
+}
+
+// LogLevel is a slog.Level whose parse error names its setting.
+type LogLevel struct{ slog.Level }
+
+// UnmarshalText implements encoding.TextUnmarshaler.
+func (l *LogLevel) UnmarshalText(text []byte) error {
+	if l.Level.UnmarshalText(text) != nil {
+		return errors.New("LOG_LEVEL must be debug, info, warn or error")
+	}
+	return nil
 }
 
 // Load parses environment and names every setting that is missing or invalid. Its error repeats
@@ -48,8 +59,18 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	_, redisErr := config.ParseRedisURL()
 	_, appleErr := config.Apple.NewClient()
-	return config, errors.Join(parseErr, validateTokenSecret(config.TokenSecret), validateTrustedProxies(config.TrustedProxies),
-		redisErr, config.AI.Validate(), config.S3.validate(), config.SMTP.validate(), appleErr)
+	return config, errors.Join(
+		parseErr,
+		requirePositive("DATABASE_POOL_SIZE", int(config.Database.PoolSize)),
+		requirePositive("PORT", int(config.Port)),
+		validateTokenSecret(config.TokenSecret),
+		validateTrustedProxies(config.TrustedProxies),
+		redisErr,
+		config.AI.ValidateEstimator(),
+		config.AI.ValidateTranscriber(),
+		config.S3.validate(),
+		config.SMTP.validate(),
+		appleErr)
 }
 
 // ParseRedisURL returns the connection options of the job queue.

@@ -41,11 +41,6 @@ func (a AI) TranscriberConfig() ai.Config {
 	return ai.Config{URL: a.TranscriptionURL, APIKey: a.TranscriptionAPIKey, Model: a.TranscriptionModel}
 }
 
-// Validate requires both the estimator and the transcriber.
-func (a AI) Validate() error {
-	return errors.Join(a.ValidateEstimator(), a.ValidateTranscriber())
-}
-
 // ValidateEstimator checks the settings that EstimatorConfig uses.
 func (a AI) ValidateEstimator() error {
 	return errors.Join(validateHTTPURL("AI_URL", a.URL), requireValue("AI_MODEL", a.Model))
@@ -94,7 +89,7 @@ func (s SMTP) NewSender() (*mail.SMTPSender, error) {
 }
 
 func (s SMTP) validate() error {
-	var failures []error
+	failures := []error{requirePositive("SMTP_PORT", s.Port)}
 	if _, err := netmail.ParseAddress(s.From); err != nil {
 		failures = append(failures, errors.New(`MAIL_FROM must be an address such as "Mealjot <no-reply@example.com>"`))
 	}
@@ -137,6 +132,14 @@ func (a Apple) NewClient() (*apple.Client, error) {
 func requireValue(name, value string) error {
 	if value == "" {
 		return fmt.Errorf("%s is required", name)
+	}
+	return nil
+}
+
+// requirePositive also names a setting that did not parse, which env reports by its Go field.
+func requirePositive(name string, value int) error {
+	if value < 1 {
+		return fmt.Errorf("%s must be a positive integer", name)
 	}
 	return nil
 }

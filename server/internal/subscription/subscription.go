@@ -33,7 +33,8 @@ func (s *Service) Grant(ctx context.Context, userID uuid.UUID, plan openapi.Plan
 	}
 	var expiresAt time.Time
 	err := s.Pool.QueryRow(ctx, `
-		update users set pro_plan = $2, pro_expires_at = greatest(pro_expires_at, $3) + make_interval(months => $4)
+		update users set pro_plan = $2,
+			pro_expires_at = (greatest(pro_expires_at, $3) at time zone 'UTC' + make_interval(months => $4)) at time zone 'UTC'
 		where id = $1 returning pro_expires_at`, userID, plan, s.Now(), monthCount).Scan(&expiresAt)
 	if err != nil {
 		return time.Time{}, fmt.Errorf("grant Pro: %w", err)
