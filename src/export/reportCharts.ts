@@ -14,14 +14,26 @@ export interface Gridline {
 interface ChartAxes {
   /** In ascending order; the first and last bound the vertical axis. */
   gridlines: readonly Gridline[];
-  startLabel: string;
-  endLabel: string;
+  /** Two labels mark the ends of the axis; more are centered in equal slots. */
+  dateLabels: readonly string[];
 }
 
 function createVerticalScale({ gridlines }: ChartAxes): (value: number) => number {
   const min = gridlines[0]?.value ?? 0;
   const max = gridlines.at(-1)?.value ?? 1;
   return (value) => PLOT_BOTTOM - ((value - min) / (max - min)) * PLOT.height;
+}
+
+function renderDateLabels(labels: readonly string[]): Html[] {
+  return labels.map((label, index) => {
+    const isAxisEnd = labels.length === 2;
+    const position = isAxisEnd ? index : (index + 0.5) / labels.length;
+    const anchor = isAxisEnd ? ['start', 'end'][index] : 'middle';
+    const x = PLOT.left + position * PLOT.width;
+    return html`<text x="${x}" y="${PLOT_BOTTOM + 14}" text-anchor="${anchor}"
+      >${label}</text
+    >`;
+  });
 }
 
 function renderChart(axes: ChartAxes, marks: Html): Html {
@@ -37,11 +49,7 @@ function renderChart(axes: ChartAxes, marks: Html): Html {
         </text>`,
   );
   return html`<svg viewBox="0 0 ${CHART_WIDTH} ${PLOT_BOTTOM + 18}">
-    ${gridlines} ${marks}
-    <text x="${PLOT.left}" y="${PLOT_BOTTOM + 14}">${axes.startLabel}</text>
-    <text x="${PLOT.left + PLOT.width}" y="${PLOT_BOTTOM + 14}" text-anchor="end">
-      ${axes.endLabel}
-    </text>
+    ${gridlines} ${marks} ${renderDateLabels(axes.dateLabels)}
   </svg>`;
 }
 

@@ -38,6 +38,10 @@ function renderMealRows(meal: Meal, formatters: Formatters): Html {
 function renderDay({ date, meals, totals }: DailyIntake, formatters: Formatters): Html {
   if (!totals) return html``;
   return html`<table class="day block">
+    <colgroup>
+      <col class="name" />
+      <col class="portion" />
+    </colgroup>
     <thead>
       <tr>
         <th colspan="2" class="date">${formatters.formatDate(date, 'longWithYear')}</th>

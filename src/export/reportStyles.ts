@@ -56,7 +56,7 @@ export const reportStyles = html`<style>
   }
   th,
   td {
-    padding: 2.5pt 4pt;
+    padding: 2pt 4pt;
     text-align: right;
     vertical-align: top;
     overflow-wrap: anywhere;
@@ -130,8 +130,13 @@ export const reportStyles = html`<style>
   .day {
     margin-bottom: 16pt;
   }
+  .day .name {
+    width: 34%;
+  }
+  .day .portion {
+    width: 19%;
+  }
   .day .date {
-    width: 54%;
     font-size: 10.5pt;
     color: ${colors.text};
   }

@@ -65,8 +65,12 @@ function renderCalorieChart(
       value,
       label: formatters.formatNumber(value),
     })),
-    startLabel: formatters.formatDate(range.start, 'mediumWithYear'),
-    endLabel: formatters.formatDate(range.end, 'mediumWithYear'),
+    dateLabels:
+      days.length <= DAYS_PER_WEEK
+        ? days.map(({ date }) => formatters.formatDate(date, 'medium'))
+        : [range.start, range.end].map((date) =>
+            formatters.formatDate(date, 'shortWithYear'),
+          ),
   };
   const target = targets.kcal
     ? {
@@ -88,7 +92,7 @@ function renderTable(headings: readonly string[], rows: readonly string[][]): Ht
   return html`<table class="ruled">
     <thead>
       <tr>
-        <td></td>
+        <th></th>
         ${headings.map((heading) => html`<th>${heading}</th>`)}
       </tr>
     </thead>

@@ -21,8 +21,9 @@ function renderWeightTrend(data: ReportData, formatters: Formatters): Html | und
   const bounds = [Math.floor(Math.min(...values)), Math.floor(Math.max(...values)) + 1];
   const chart = renderLineChart(points, {
     gridlines: bounds.map((value) => ({ value, label: formatters.formatNumber(value) })),
-    startLabel: formatters.formatDate(first.date, 'shortWithYear'),
-    endLabel: formatters.formatDate(last.date, 'shortWithYear'),
+    dateLabels: [first, last].map(({ date }) =>
+      formatters.formatDate(date, 'shortWithYear'),
+    ),
   });
 
   const { formatWeight, formatChange, unitSymbol } = createWeightFormatter(
@@ -44,9 +45,11 @@ export function renderWeights(data: ReportData, formatters: Formatters): Html {
       <span>${formatWeight(kg)}</span>
     </div>`;
 
-  return html`<section class="block">
-    <h2>${report.weightHeading}</h2>
-    ${renderWeightTrend(data, formatters)}
+  return html`<section>
+    <div class="block">
+      <h2>${report.weightHeading}</h2>
+      ${renderWeightTrend(data, formatters)}
+    </div>
     <div class="weights">${data.weights.map(renderEntry)}</div>
   </section>`;
 }

@@ -11,7 +11,8 @@ const weights = DATES.map((date) => ({ date, kg: 72 }));
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
-const selectOption = (name: RegExp) => fireEvent.press(screen.getByRole('radio', { name }));
+const selectOption = (name: RegExp) =>
+  fireEvent.press(screen.getByRole('radio', { name }));
 
 function selectDate(rowName: RegExp, date: string) {
   fireEvent.press(screen.getByRole('button', { name: rowName }));
@@ -53,7 +54,9 @@ test('All time starts at the first entry', async () => {
 
   selectOption(/All time/);
 
-  expect(screen.getByRole('button', { name: 'From, Fri, Jan 3, 2025' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'From, Fri, Jan 3, 2025' }),
+  ).toBeOnTheScreen();
 });
 
 test('an empty range says so and cannot be exported', async () => {

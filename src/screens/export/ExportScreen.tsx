@@ -21,7 +21,7 @@ const FORMAT_OPTIONS: Option<ExportFormat>[] = [
 ];
 
 /** About 200 pages. */
-const LONG_REPORT_MEAL_COUNT = 2000;
+const LONG_REPORT_MEAL_COUNT = 1500;
 
 export function ExportScreen() {
   const { formatNumber } = useFormatters();
