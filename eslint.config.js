@@ -6,7 +6,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**'];
 // Imports run one way: a layer imports from its own row and the rows below it.
 const LAYERS = [
   ['screens', 'navigation'],
-  ['components', 'store', 'sync', 'hooks', 'export'],
+  ['components', 'store', 'sync', 'hooks', 'export', 'widget'],
   ['api', 'services', 'theme', 'i18n'],
   ['domain'],
 ];

@@ -8,6 +8,7 @@ import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { usePreferences } from './store/journalHooks';
 import { useSession } from './store/sessionHooks';
 import { ThemeProvider } from './theme/ThemeProvider';
+import { WidgetUpdater } from './widget/WidgetUpdater';
 
 interface AppContentProps {
   /** Called once the stored session has been read. */
@@ -27,6 +28,7 @@ export function AppContent({ onReady, initialState }: AppContentProps) {
   if (!isReady) return null;
   return (
     <ThemeProvider appearance={appearance}>
+      <WidgetUpdater />
       <ErrorBoundary FallbackComponent={RecoveryScreen}>
         {/* The key discards the previous account's screens and cached responses. */}
         <QueryScope key={account?.id}>

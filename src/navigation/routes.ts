@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { LocalDate } from '../domain/dates';
+import type { Recording } from '../domain/recording';
 import type { MealType } from '../domain/records';
 
 export type TabParams = {
@@ -25,7 +26,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   AddMeal: { date?: LocalDate } | undefined;
   Review: undefined;
-  Transcript: undefined;
+  Transcript: { recording: Recording; maxLength: number };
   Paywall: undefined;
   MealDetail: { mealId: string };
   /** With `pickFor`, a tap logs the favorite there and returns to the tabs. */

@@ -14,6 +14,7 @@ import { NumberText, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { MEAL_TYPE_ICONS } from './appearance';
 import { MacroLine } from './MacroLine';
+import { MealPhoto } from './MealPhoto';
 
 interface MealRowProps {
   meal: Stored<Meal>;
@@ -54,7 +55,11 @@ export const MealRow = memo(function MealRow({
       onPress={() => onPress(meal.id)}
       style={styles.row}
     >
-      {tile}
+      {meal.photoPath ? (
+        <MealPhoto photoPath={meal.photoPath} fallback={tile} style={styles.photo} />
+      ) : (
+        tile
+      )}
       <View style={styles.body}>
         <View style={styles.line}>
           <View style={styles.title}>
@@ -95,6 +100,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  photo: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.field },
   body: { flex: 1, gap: spacing.xs },
   skeletonBody: { gap: 10 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
