@@ -4,6 +4,8 @@ import { toLocalDate, type LocalDate } from './dates';
 import { createId } from './ids';
 import { getDefaultMealTime, getDefaultMealType } from './mealDefaults';
 import {
+  countCodePoints,
+  LIMITS,
   MEAL_TYPES,
   mealItemSchema,
   mealSchema,
@@ -43,6 +45,10 @@ export type MealDraft = z.infer<typeof mealDraftSchema>;
 
 export function hasDraftInput(draft: MealDraft): boolean {
   return draft.text.trim() !== '' || draft.photoPath !== undefined;
+}
+
+export function isDraftTextTooLong(draft: MealDraft): boolean {
+  return countCodePoints(draft.text) > LIMITS.sourceTextLength.max;
 }
 
 export function getUnsavedMeal(draft: MealDraft): Meal | undefined {

@@ -20,7 +20,6 @@ export const mealStrings = {
     fromFavorites: 'From favorites',
     logMeal: (title: string, kcal: string) => `Log ${title}, ${kcal}`,
     clear: 'Clear',
-    cleared: 'Draft cleared',
     unsavedMeal: 'Not saved yet',
     continueMeal: (title: string) => `Continue with ${title}`,
     draftErrorTitle: 'Couldn’t open your draft',
@@ -61,7 +60,6 @@ export const mealStrings = {
     itemLimit: (limit: number) => `A meal can have up to ${limit} items.`,
     needsValues: 'No numbers yet. Tap to add them.',
     sourceText: 'You wrote',
-    photo: 'Photo',
   },
   item: {
     editTitle: 'Edit item',

@@ -19,7 +19,6 @@ export function useDraftActions(onWriteError: (error: unknown) => void) {
       storage.write(DRAFT, draft).catch(onWriteError);
     }
     return {
-      getDraft: () => storage.getCached(DRAFT),
       /** Rejects, and writes nothing, when the stored draft cannot be read. */
       async openDraft(date: LocalDate | undefined) {
         writeDraft(resumeDraft(await storage.read(DRAFT), date, new Date()));

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
+import { strings } from '../../../i18n';
+import { useAccount, useIsOnline } from '../../../store/sessionHooks';
+
+interface AddMealFooterProps {
+  isEstimating: boolean;
+  disabled: boolean;
+  onEstimate: () => void;
+  onLogManually: () => void;
+  onCancel: () => void;
+}
+
+/** Above the keyboard, the two buttons share one row. */
+export function AddMealFooter({
+  isEstimating,
+  disabled,
+  onEstimate,
+  onLogManually,
+  onCancel,
+}: AddMealFooterProps) {
+  const { freeEstimateUsed, entitlement } = useAccount();
+  const isOnline = useIsOnline();
+  const isCompact = useKeyboardState((state) => state.isVisible) && !isEstimating;
+  const text = strings.meal.add;
+  const buttonStyle = isCompact && styles.compactButton;
+  return (
+    <>
+      {!entitlement.pro && !isEstimating && (
+        <Text variant="caption" color="textMuted" isCentered>
+          {freeEstimateUsed ? text.proNeeded : text.freeEstimate}
+        </Text>
+      )}
+      <View style={[styles.buttons, isCompact && styles.compactButtons]}>
+        <Button
+          icon="sparkles"
+          label={isEstimating ? strings.meal.estimate.inProgress : text.estimate}
+          isLoading={isEstimating}
+          disabled={disabled || !isOnline}
+          onPress={onEstimate}
+          style={buttonStyle}
+        />
+        <Button
+          variant="secondary"
+          label={isEstimating ? strings.common.cancel : text.logManually}
+          disabled={disabled}
+          onPress={isEstimating ? onCancel : onLogManually}
+          style={buttonStyle}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: 10 },
+  compactButtons: { flexDirection: 'row-reverse' },
+  compactButton: { flex: 1, minHeight: 48 },
+});
