@@ -13,6 +13,7 @@ import { areMealsEqual } from '../../domain/mealCopies';
 import type { Meal } from '../../domain/records';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { strings } from '../../i18n';
+import { formatRejection } from '../../i18n/formatRejection';
 import { formatMealTitle } from '../../i18n/mealTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -22,7 +23,6 @@ import { FavoriteButton } from './editor/FavoriteButton';
 import { MealEditor, type MealChangeHandler } from './editor/MealEditor';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useQuickLog } from './useQuickLog';
-import { getRejectionText } from 'REJECTION';
 
 const text = strings.meal.detail;
 
@@ -95,7 +95,7 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
 
   const favoriteName = favorites.find(({ id }) => id === meal.favoriteId)?.name;
   // A save shows in the store before it is written; a second tap must not hit Re-log.
-  const isSaveShown = hasChanges || (isRunning && !!editedMeal);
+  const isSaveShown = hasChanges || !!storedMeal?.rejection || (isRunning && !!editedMeal);
   return (
     <Screen
       header={
@@ -117,7 +117,7 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
       }
     >
       {storedMeal?.rejection && (
-        <Banner title={text.rejectedTitle} message={getRejectionText(storedMeal.rejection)} />
+        <Banner title={text.rejectedTitle} message={formatRejection(storedMeal.rejection)} />
       )}
       <MealEditor meal={meal} onChange={changeMeal} />
       <MenuGroup>

@@ -85,7 +85,7 @@ export function MealTextBox({ draft, isInputMissing }: MealTextBoxProps) {
           onBlur={() => setIsFocused(false)}
           style={[styles.input, isKeyboardVisible && styles.compactInput]}
         />
-        {!!draft.photoPath && <PhotoPreview photoPath={draft.photoPath} capture={photo} />}
+        <PhotoPreview photoPath={draft.photoPath} capture={photo} />
         <View style={styles.controls}>
           <PhotoButton capture={photo} hasPhoto={!!draft.photoPath} />
           <RecordButton capture={voice} disabled={!isOnline} />

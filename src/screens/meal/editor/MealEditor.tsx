@@ -35,9 +35,8 @@ export function MealEditor({ meal, onChange }: MealEditorProps) {
         items={meal.items}
         onChange={(updateItems) => onChange(({ items }) => ({ items: updateItems(items) }))}
       />
-      {meal.photoPath ? (
-        <PhotoPreview photoPath={meal.photoPath} capture={photo} />
-      ) : (
+      <PhotoPreview photoPath={meal.photoPath} capture={photo} />
+      {!meal.photoPath && (
         <View style={styles.photoButton}>
           <PhotoButton capture={photo} hasPhoto={false} />
         </View>

@@ -1,0 +1,37 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { fillField, listStoredMeals, pressButton } from '../../testing/mealScreens';
+import { buildMeal } from '../../testing/recordBuilders';
+import { renderApp } from '../../testing/renderApp';
+
+const route = { name: 'AddMeal' } as const;
+
+describe('Review', () => {
+  it('fills a manual item from a past item while offline', async () => {
+    const { services, stores } = await renderApp({ route, meals: [buildMeal()] });
+    await pressButton('Log manually');
+    await act(async () => services.network.setOnline(false));
+
+    await fillField('Name', 'EG');
+    await pressButton('Egg, 2 large · 100 g, 143 kcal, logged before');
+    await pressButton('Done');
+    await pressButton('Save');
+
+    const expected = { items: [{ name: 'Egg', grams: 100, kcal: 143, fatG: 9.5 }] };
+    expect(listStoredMeals(stores)).toMatchObject([expected, expected]);
+  });
+
+  it('keeps the meal on screen when the save fails', async () => {
+    const { services } = await renderApp({ route });
+    await pressButton('Log manually');
+    await fillField('Name', 'Soup');
+    await fillField('kcal', '210');
+    await pressButton('Done');
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Edit Soup, 210 kcal' })).toBeOnTheScreen();
+  });
+});
