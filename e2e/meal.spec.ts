@@ -42,7 +42,9 @@ test(
 
     await estimateMeal(page);
 
-    await expect(page.getByText('Couldn’t estimate — try again or log manually')).toBeVisible();
+    await expect(
+      page.getByText('Couldn’t estimate — try again or log manually'),
+    ).toBeVisible();
     await expect(getTextBox(page)).toHaveValue(SAMPLE_MEAL_TEXT);
     expect(await fetchAccount(user)).toMatchObject({ freeEstimateUsed: false });
   },
@@ -52,7 +54,10 @@ test(
   'a corrected item changes the total and the Today ring',
   { tag: '@acceptance-5' },
   async ({ page }) => {
-    await openApp(page, await createTestUser({ targets: [{ kcal: 2000, source: 'manual' }] }));
+    await openApp(
+      page,
+      await createTestUser({ targets: [{ kcal: 2000, source: 'manual' }] }),
+    );
     await estimateMeal(page);
     await changeItemKcal(page, 'Egg', '150');
     await expect(getTotal(page, 229)).toBeVisible();
@@ -87,7 +92,9 @@ test(
 
     await expect(getButton(page, /^Usual breakfast, 143 kcal/)).toHaveCount(1);
     const expected = { items: [{ ...meal.items[0], id: expect.any(String) }] };
-    await expect.poll(() => fetchRecords(user)).toMatchObject({ meals: [expected, expected] });
+    await expect
+      .poll(() => fetchRecords(user))
+      .toMatchObject({ meals: [expected, expected] });
   },
 );
 
@@ -104,7 +111,9 @@ test('a corrected estimate survives a restart', async ({ page }) => {
   await expect(getTotal(page, 279)).toBeVisible();
 });
 
-test('a free estimate whose response was lost arrives after a restart', async ({ page }) => {
+test('a free estimate whose response was lost arrives after a restart', async ({
+  page,
+}) => {
   const user = await createTestUser();
   await openApp(page, user);
   // The request reaches the server, and its response is never delivered.

@@ -73,7 +73,9 @@ test('manual logging', async ({ page }) => {
   await expect(page.getByText('USDA')).toBeVisible();
   await captureScreen(page, 'meal-item-suggestions');
 
-  await getButton(page, /rice.*kcal$/i).first().click();
+  await getButton(page, /rice.*kcal$/i)
+    .first()
+    .click();
   await captureScreen(page, 'meal-item-portions');
 });
 

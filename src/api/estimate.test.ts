@@ -5,7 +5,11 @@ import { buildMealItem } from '../testing/recordBuilders';
 import { requestEstimate } from './estimate';
 
 const REQUEST: EstimateRequest = { requestId: 'new', text: 'udon', mealType: 'lunch' };
-const EARLIER_REQUEST: EstimateRequest = { ...REQUEST, requestId: 'earlier', text: 'egg' };
+const EARLIER_REQUEST: EstimateRequest = {
+  ...REQUEST,
+  requestId: 'earlier',
+  text: 'egg',
+};
 const SUCCESS = { data: { items: [buildMealItem()] } };
 const REFUSAL = { status: 402, data: { code: 'subscription_required' } };
 
@@ -13,7 +17,11 @@ async function createEstimateContext() {
   const services = createFakeServices();
   const { stores, server } = await createTestStores(services);
   const { photoFiles } = services;
-  const options = { api: stores.session.api, photoFiles, signal: new AbortController().signal };
+  const options = {
+    api: stores.session.api,
+    photoFiles,
+    signal: new AbortController().signal,
+  };
   return { server, photoFiles, options };
 }
 

@@ -55,7 +55,10 @@ describe('Add meal', () => {
 
   it('opens the Paywall when the server answers 402', async () => {
     const { server } = await renderApp({ route, aiConsent: true });
-    server.respond('POST /estimate', { status: 402, data: { code: 'subscription_required' } });
+    server.respond('POST /estimate', {
+      status: 402,
+      data: { code: 'subscription_required' },
+    });
     await fillField(TEXT_BOX, 'two eggs');
 
     await pressButton('Estimate');
@@ -65,7 +68,10 @@ describe('Add meal', () => {
 
   it('removes a one-tap meal on Undo', async () => {
     const now = new Date();
-    const meal = buildMeal({ localDate: toLocalDate(now), mealType: getDefaultMealType(now) });
+    const meal = buildMeal({
+      localDate: toLocalDate(now),
+      mealType: getDefaultMealType(now),
+    });
     const { stores } = await renderApp({ route, meals: [meal] });
     await pressButton('Log Egg, 143 kcal');
 

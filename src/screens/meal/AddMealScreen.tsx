@@ -1,9 +1,10 @@
+import Toast from 'react-native-toast-message';
 import { useCallback, useEffect, useState } from 'react';
 
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { hideToast, showErrorToast } from '../../components/ui/toast';
+import { showErrorToast } from '../../components/ui/toast';
 import { strings } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDraft, useDraftActions } from '../../store/draft';
@@ -24,9 +25,10 @@ export function AddMealScreen({ route }: ScreenProps<'AddMeal'>) {
   }, [openDraft, date]);
   useEffect(loadDraft, [loadDraft]);
   // The previous meal's toast would cover the Estimate button.
-  useEffect(() => hideToast(), []);
+  useEffect(() => Toast.hide(), []);
 
-  if (status === 'ready' && draft) return <AddMealForm draft={draft} requestedDate={date} />;
+  if (status === 'ready' && draft)
+    return <AddMealForm draft={draft} requestedDate={date} />;
   return (
     <Screen header={<ScreenHeader leading="close" title={text.title} />}>
       {status === 'failed' && (

@@ -1,3 +1,4 @@
+import Toast from 'react-native-toast-message';
 import { useState } from 'react';
 
 import { Banner } from '../../components/ui/Banner';
@@ -8,12 +9,11 @@ import { MenuGroup } from '../../components/ui/MenuGroup';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { hideToast, showErrorToast, showToast } from '../../components/ui/toast';
+import { showErrorToast, showToast } from '../../components/ui/toast';
 import { areMealsEqual } from '../../domain/mealCopies';
 import type { Meal } from '../../domain/records';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { strings } from '../../i18n';
-import { formatRejection } from '../../i18n/formatRejection';
 import { formatMealTitle } from '../../i18n/mealTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -37,7 +37,8 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
   // Unsaved edits survive a change or a deletion that arrives from another device.
   const [editedMeal, setEditedMeal] = useState<Meal>();
   const meal = editedMeal ?? storedMeal;
-  const hasChanges = !!editedMeal && !(storedMeal && areMealsEqual(editedMeal, storedMeal));
+  const hasChanges =
+    !!editedMeal && !(storedMeal && areMealsEqual(editedMeal, storedMeal));
   const { skipConfirmation } = useDiscardConfirmation(hasChanges);
 
   if (!meal) {
@@ -67,7 +68,7 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
     await saveMeal(meal);
     haptics.notifySuccess();
     // An item's Undo no longer applies.
-    hideToast();
+    Toast.hide();
     closeScreen();
   };
 
@@ -95,7 +96,8 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
 
   const favoriteName = favorites.find(({ id }) => id === meal.favoriteId)?.name;
   // A save shows in the store before it is written; a second tap must not hit Re-log.
-  const isSaveShown = hasChanges || !!storedMeal?.rejection || (isRunning && !!editedMeal);
+  const isSaveShown =
+    hasChanges || !!storedMeal?.rejection || (isRunning && !!editedMeal);
   return (
     <Screen
       header={
@@ -117,12 +119,19 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
       }
     >
       {storedMeal?.rejection && (
-        <Banner title={text.rejectedTitle} message={formatRejection(storedMeal.rejection)} />
+        <Banner
+          title={text.rejectedTitle}
+          message={strings.settings.sync.recordRejected}
+        />
       )}
       <MealEditor meal={meal} onChange={changeMeal} />
       <MenuGroup>
         {meal.items.length > 0 && (
-          <MenuRow icon="copy-outline" label={text.copy} onPress={() => setIsCopying(true)} />
+          <MenuRow
+            icon="copy-outline"
+            label={text.copy}
+            onPress={() => setIsCopying(true)}
+          />
         )}
         <MenuRow
           isDestructive

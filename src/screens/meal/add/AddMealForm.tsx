@@ -103,7 +103,10 @@ export function AddMealForm({ draft, requestedDate }: AddMealFormProps) {
       )}
       {/* Hidden, not unmounted: a remounted text box would raise the keyboard over Review. */}
       <View style={[styles.form, isEstimating && styles.hidden]}>
-        <DraftDateChip date={draft.date} onChange={(date) => updateDraft(() => ({ date }))} />
+        <DraftDateChip
+          date={draft.date}
+          onChange={(date) => updateDraft(() => ({ date }))}
+        />
         <SegmentedControl
           label={strings.meal.mealType}
           options={MEAL_TYPE_OPTIONS}

@@ -14,14 +14,22 @@ interface DraftNoticesProps {
   onContinueReview: () => void;
 }
 
-export function DraftNotices({ draft, estimateError, onContinueReview }: DraftNoticesProps) {
+export function DraftNotices({
+  draft,
+  estimateError,
+  onContinueReview,
+}: DraftNoticesProps) {
   const isOnline = useIsOnline();
   const unsavedMeal = getUnsavedMeal(draft);
   const { add, estimate } = strings.meal;
   return (
     <>
       {!isOnline && (
-        <Banner icon="cloud-offline" title={add.offlineTitle} message={add.offlineMessage} />
+        <Banner
+          icon="cloud-offline"
+          title={add.offlineTitle}
+          message={add.offlineMessage}
+        />
       )}
       {isOnline && draft.status === 'estimating' && (
         <Banner tone="info" message={estimate.interrupted} />

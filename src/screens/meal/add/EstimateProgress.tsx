@@ -19,7 +19,9 @@ export function EstimateProgress({ draft }: { draft: MealDraft }) {
   return (
     <>
       <Card variant="raised" style={styles.input}>
-        {!!draft.photoPath && <MealPhoto photoPath={draft.photoPath} style={styles.photo} />}
+        {!!draft.photoPath && (
+          <MealPhoto photoPath={draft.photoPath} style={styles.photo} />
+        )}
         {draft.text.trim() !== '' && (
           <Text variant="mealText" numberOfLines={6}>
             {draft.text.trim()}

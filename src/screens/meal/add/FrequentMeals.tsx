@@ -7,7 +7,10 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
 import { TextButton } from '../../../components/ui/TextButton';
 import { addDays, type LocalDate } from '../../../domain/dates';
-import { findFrequentMeals, FREQUENT_MEAL_WINDOW_DAYS } from '../../../domain/frequentMeals';
+import {
+  findFrequentMeals,
+  FREQUENT_MEAL_WINDOW_DAYS,
+} from '../../../domain/frequentMeals';
 import { isFavorite, type MealSource } from '../../../domain/mealCopies';
 import type { MealType } from '../../../domain/records';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
@@ -20,7 +23,13 @@ import { spacing } from '../../../theme/tokens';
 import { useQuickLog } from '../useQuickLog';
 import { MealShortcutRow } from './MealShortcutRow';
 
-export function FrequentMeals({ date, mealType }: { date: LocalDate; mealType: MealType }) {
+export function FrequentMeals({
+  date,
+  mealType,
+}: {
+  date: LocalDate;
+  mealType: MealType;
+}) {
   const navigation = useAppNavigation();
   const logMeal = useQuickLog();
   const { formatRelativeDate } = useFormatters();
@@ -65,7 +74,9 @@ export function FrequentMeals({ date, mealType }: { date: LocalDate; mealType: M
           <TextButton
             isCompact
             label={text.fromFavorites}
-            onPress={() => navigation.navigate('Favorites', { pickFor: { date, mealType } })}
+            onPress={() =>
+              navigation.navigate('Favorites', { pickFor: { date, mealType } })
+            }
           />
         }
       />

@@ -7,7 +7,11 @@ import { FieldError } from '../../../components/ui/FieldError';
 import { Input } from '../../../components/ui/Input';
 import { NumberText } from '../../../components/ui/Text';
 import { showErrorToast } from '../../../components/ui/toast';
-import { getUnsavedMeal, isDraftTextTooLong, type MealDraft } from '../../../domain/mealDraft';
+import {
+  getUnsavedMeal,
+  isDraftTextTooLong,
+  type MealDraft,
+} from '../../../domain/mealDraft';
 import { countCodePoints, LIMITS } from '../../../domain/records';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { strings } from '../../../i18n';
@@ -112,6 +116,11 @@ const useStyles = createStyles(({ colors }) => ({
   input: { minHeight: 108, maxHeight: 216 },
   // Leaves room for the frequent meals above the keyboard.
   compactInput: { minHeight: 54, maxHeight: 108 },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   counter: { flexGrow: 1, textAlign: 'right' },
 }));

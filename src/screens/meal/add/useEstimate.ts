@@ -45,7 +45,8 @@ export function useEstimate(onEstimated: () => void) {
       updateDraft((current) =>
         completeEstimate(current, result.request, result.items, new Date()),
       );
-      if (result.request !== request) showToast({ message: strings.meal.estimate.recovered });
+      if (result.request !== request)
+        showToast({ message: strings.meal.estimate.recovered });
       // A stale account is harmless: the server refuses the next estimate itself.
       if (!freeEstimateUsed) refreshAccount().catch(() => undefined);
       onEstimated();

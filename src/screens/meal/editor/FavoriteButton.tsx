@@ -57,7 +57,9 @@ export function FavoriteButton({ items, onCreate }: FavoriteButtonProps) {
             <Button
               variant="secondary"
               label={text.remove}
-              onPress={() => deleteFavorite(editedFavorite.id).then(closeSheet, showErrorToast)}
+              onPress={() =>
+                deleteFavorite(editedFavorite.id).then(closeSheet, showErrorToast)
+              }
             />
           )}
         </FavoriteNameSheet>

@@ -82,7 +82,9 @@ export function ItemList({ items, onChange }: ItemListProps) {
           {...openItem}
           onChange={putItem}
           onDiscard={() =>
-            openItem.initialItem ? putItem(openItem.initialItem) : removeItem(openItem.itemId)
+            openItem.initialItem
+              ? putItem(openItem.initialItem)
+              : removeItem(openItem.itemId)
           }
           onDelete={() => deleteItem(openItem.itemId)}
           onClose={() => setOpenItem(undefined)}

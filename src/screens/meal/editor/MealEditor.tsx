@@ -25,15 +25,22 @@ interface MealEditorProps {
 
 /** The body of Review and Meal detail. */
 export function MealEditor({ meal, onChange }: MealEditorProps) {
-  const photo = usePhotoCapture({ onChange: (photoPath) => onChange(() => ({ photoPath })) });
+  const photo = usePhotoCapture({
+    onChange: (photoPath) => onChange(() => ({ photoPath })),
+  });
   const text = strings.meal.editor;
   return (
     <>
-      <NutritionSummary nutrients={sumNutrients(meal.items)} kcalCaption={text.kcalTotal} />
+      <NutritionSummary
+        nutrients={sumNutrients(meal.items)}
+        kcalCaption={text.kcalTotal}
+      />
       <MealTimeChips meal={meal} onChange={(changes) => onChange(() => changes)} />
       <ItemList
         items={meal.items}
-        onChange={(updateItems) => onChange(({ items }) => ({ items: updateItems(items) }))}
+        onChange={(updateItems) =>
+          onChange(({ items }) => ({ items: updateItems(items) }))
+        }
       />
       <PhotoPreview photoPath={meal.photoPath} capture={photo} />
       {!meal.photoPath && (

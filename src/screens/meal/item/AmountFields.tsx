@@ -35,7 +35,11 @@ export function AmountFields({ itemForm, onFocus }: AmountFieldsProps) {
   const text = strings.meal.item;
   const hintKcal = getKcalHint(itemForm.amounts);
   const fieldProps = { control, onFocus, isErrorTextHidden: true, style: styles.field };
-  const numberProps = { ...fieldProps, inputMode: 'decimal', selectTextOnFocus: true } as const;
+  const numberProps = {
+    ...fieldProps,
+    inputMode: 'decimal',
+    selectTextOnFocus: true,
+  } as const;
 
   const renderErrors = (fields: readonly (keyof ItemFormTexts)[]) =>
     fields.map((field) => {
@@ -77,7 +81,11 @@ export function AmountFields({ itemForm, onFocus }: AmountFieldsProps) {
           {text.scale}
         </Text>
         {text.multipliers.map(({ value, label }) => (
-          <Chip key={value} label={label} onPress={() => itemForm.multiplyAmounts(value)} />
+          <Chip
+            key={value}
+            label={label}
+            onPress={() => itemForm.multiplyAmounts(value)}
+          />
         ))}
       </View>
       <View style={styles.wrappingRow}>

@@ -38,7 +38,11 @@ function getNote({ pastItems, foods, catalogStatus }: FoodSuggestionResults) {
 
 export function FoodSuggestions({ results, onSelect }: FoodSuggestionsProps) {
   const suggestions: Suggestion[] = [
-    ...results.pastItems.map((item) => ({ id: item.name, name: item.name, amounts: item })),
+    ...results.pastItems.map((item) => ({
+      id: item.name,
+      name: item.name,
+      amounts: item,
+    })),
     ...results.foods.map((food) => ({
       id: food.id,
       name: food.name,
@@ -52,7 +56,11 @@ export function FoodSuggestions({ results, onSelect }: FoodSuggestionsProps) {
       {suggestions.length > 0 && (
         <MenuGroup>
           {suggestions.map((suggestion) => (
-            <SuggestionRow key={suggestion.id} suggestion={suggestion} onSelect={onSelect} />
+            <SuggestionRow
+              key={suggestion.id}
+              suggestion={suggestion}
+              onSelect={onSelect}
+            />
           ))}
         </MenuGroup>
       )}

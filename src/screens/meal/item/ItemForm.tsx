@@ -48,7 +48,11 @@ export function ItemForm({ onDone, ...options }: ItemFormProps) {
       />
       <FoodSuggestions results={suggestionResults} onSelect={selectSuggestion} />
       {food && searchText === '' && (
-        <PortionChips food={food} amounts={itemForm.amounts} onSelect={itemForm.fillFields} />
+        <PortionChips
+          food={food}
+          amounts={itemForm.amounts}
+          onSelect={itemForm.fillFields}
+        />
       )}
       <AmountFields itemForm={itemForm} onFocus={() => setSearchText('')} />
       <Button label={strings.common.done} onPress={form.handleSubmit(onDone)} />

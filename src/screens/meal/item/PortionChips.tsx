@@ -26,7 +26,11 @@ export function PortionChips({ food, amounts, onSelect }: PortionChipsProps) {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={strings.meal.item.portions} style={styles.chips}>
+      <View
+        role="radiogroup"
+        aria-label={strings.meal.item.portions}
+        style={styles.chips}
+      >
         {portions.map((portion, index) => (
           <Chip
             key={index}

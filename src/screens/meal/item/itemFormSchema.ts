@@ -23,7 +23,10 @@ export function createItemFormSchema(languageTag: string, { formatNumber }: Form
     ).transform((value) => value ?? 0);
 
   return z.object({
-    name: createTextSchema(itemNameLength, nameError(itemNameLength.min, itemNameLength.max)),
+    name: createTextSchema(
+      itemNameLength,
+      nameError(itemNameLength.min, itemNameLength.max),
+    ),
     portionText: createTextSchema(portionTextLength, portionError(portionTextLength.max)),
     grams: createOptionalTypedNumberSchema(createRules(grams, LIMITS.itemGrams)),
     kcal: createTypedNumberSchema(createRules(strings.common.kcal, LIMITS.itemKcal)),

@@ -62,7 +62,9 @@ export function useItemForm({ itemId, initialItem, onEdit }: ItemFormOptions) {
 
   function applyEdit(nextEdit: PortionEdit, fieldsToWrite: readonly AmountField[] = []) {
     for (const field of fieldsToWrite) {
-      form.setValue(field, formatAmount(nextEdit.current[field]), { shouldValidate: true });
+      form.setValue(field, formatAmount(nextEdit.current[field]), {
+        shouldValidate: true,
+      });
     }
     setEdit(nextEdit);
     onEdit(parseItem(nextEdit.current));
