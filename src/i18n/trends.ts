@@ -16,7 +16,7 @@ export const trendsStrings = {
     title: 'Calories',
     perDay: 'kcal a day',
     loggedDays: (count: number) => `${count} of 7 days logged`,
-    target: (kcal: string) => `- - -  Target ${kcal}`,
+    target: (kcal: string) => `Target ${kcal}`,
     more: (kcal: string) => `${kcal} more than the week before`,
     less: (kcal: string) => `${kcal} less than the week before`,
     same: 'Same as the week before',

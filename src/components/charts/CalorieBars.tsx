@@ -17,6 +17,7 @@ const PLOT_HEIGHT = 112;
 const PLOT_TOP_PADDING = 10;
 const MIN_BAR_HEIGHT = 4;
 const BAR_WIDTH_SHARE = 0.6;
+const LEGEND_LINE_WIDTH = 20;
 const UNSELECTED_ALPHA_HEX = '8C';
 
 interface CalorieBarsProps {
@@ -27,6 +28,22 @@ interface CalorieBarsProps {
   currentDate: LocalDate;
   summary: string;
   onPress: (date: LocalDate) => void;
+}
+
+function DashedLine({ width }: { width: number }) {
+  const { colors } = useTheme();
+  return (
+    <Svg width={width} height={1}>
+      <Line
+        x1={0}
+        x2={width}
+        y1={0.5}
+        y2={0.5}
+        stroke={colors.textMuted}
+        strokeDasharray="4 4"
+      />
+    </Svg>
+  );
 }
 
 export function CalorieBars({
@@ -60,9 +77,12 @@ export function CalorieBars({
   return (
     <View role="group" aria-label={summary} onLayout={onLayout}>
       {targetKcal !== undefined && (
-        <ChartLabel>
-          {strings.trends.calories.target(formatNumber(targetKcal))}
-        </ChartLabel>
+        <View style={styles.legend}>
+          <DashedLine width={LEGEND_LINE_WIDTH} />
+          <ChartLabel>
+            {strings.trends.calories.target(formatNumber(targetKcal))}
+          </ChartLabel>
+        </View>
       )}
       <View>
         {width > 0 && (
@@ -85,16 +105,9 @@ export function CalorieBars({
               disableScroll
             />
             {targetKcal !== undefined && (
-              <Svg style={StyleSheet.absoluteFill} width={width} height={targetY + 1}>
-                <Line
-                  x1={0}
-                  x2={width}
-                  y1={targetY}
-                  y2={targetY}
-                  stroke={colors.textMuted}
-                  strokeDasharray="4 4"
-                />
-              </Svg>
+              <View style={[styles.targetLine, { top: targetY }]}>
+                <DashedLine width={width} />
+              </View>
             )}
           </View>
         )}
@@ -124,6 +137,8 @@ export function CalorieBars({
 
 const styles = StyleSheet.create({
   plot: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  legend: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: 6 },
+  targetLine: { position: 'absolute', left: 0 },
   columns: { flexDirection: 'row' },
   column: {
     flex: 1,

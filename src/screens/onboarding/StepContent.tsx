@@ -13,7 +13,7 @@ const text = strings.onboarding;
 const UNIT_OPTIONS = UNIT_SYSTEMS.map((value) => ({ value, label: text.units[value] }));
 
 export function StepContent({ onboarding }: { onboarding: Onboarding }) {
-  const { step, control, units, suggestion, changeUnits } = onboarding;
+  const { step, control, trigger, units, suggestion, changeUnits } = onboarding;
 
   switch (step) {
     case 'sex':
@@ -28,7 +28,7 @@ export function StepContent({ onboarding }: { onboarding: Onboarding }) {
             value={units}
             onChange={changeUnits}
           />
-          <MeasurementFields control={control} units={units} />
+          <MeasurementFields control={control} trigger={trigger} units={units} />
         </>
       );
     case 'pregnancy':

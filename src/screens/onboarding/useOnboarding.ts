@@ -34,7 +34,7 @@ export function useOnboarding() {
 
   const schema = createProfileFormSchema(storedAnswers, { units, languageTag });
   const initialValues = createProfileFormValues(storedAnswers, { units, languageTag });
-  const { control, formState, getValues, handleSubmit, reset } = useForm({
+  const { control, formState, getValues, handleSubmit, reset, trigger } = useForm({
     resolver: zodResolver(schema),
     defaultValues: initialValues,
   });
@@ -96,6 +96,7 @@ export function useOnboarding() {
   return {
     step,
     control,
+    trigger,
     units,
     suggestion,
     canGoBack: history.length > 0,

@@ -1,4 +1,4 @@
-import { useFormState } from 'react-hook-form';
+import { useFormState, type UseFormTrigger } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../components/ui/FieldError';
@@ -7,14 +7,18 @@ import type { UnitSystem } from '../../domain/records';
 import { WEIGHT_UNIT_SYMBOLS } from '../../domain/units';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme/tokens';
-import type { ProfileControl } from './profileForm';
+import type { ProfileControl, ProfileFormValues } from './profileForm';
 
 interface MeasurementFieldsProps {
   control: ProfileControl;
+  trigger: UseFormTrigger<ProfileFormValues>;
   units: UnitSystem;
 }
 
-function ImperialHeightFields({ control }: { control: ProfileControl }) {
+function ImperialHeightFields({
+  control,
+  trigger,
+}: Omit<MeasurementFieldsProps, 'units'>) {
   const errors = useFormState({ control }).errors.height;
   const message = errors?.feet?.message ?? errors?.inches?.message;
   const sharedProps = {
@@ -22,6 +26,8 @@ function ImperialHeightFields({ control }: { control: ProfileControl }) {
     error: message,
     isErrorTextHidden: true,
     style: styles.part,
+    // The form revalidates only the edited field, but either part can fix the error.
+    onChangeText: () => message && trigger('height'),
   };
   return (
     <View style={styles.height}>
@@ -44,7 +50,7 @@ function ImperialHeightFields({ control }: { control: ProfileControl }) {
   );
 }
 
-export function MeasurementFields({ control, units }: MeasurementFieldsProps) {
+export function MeasurementFields({ control, trigger, units }: MeasurementFieldsProps) {
   return (
     <View style={styles.fields}>
       {units === 'metric' ? (
@@ -55,7 +61,7 @@ export function MeasurementFields({ control, units }: MeasurementFieldsProps) {
           keyboardType="decimal-pad"
         />
       ) : (
-        <ImperialHeightFields control={control} />
+        <ImperialHeightFields control={control} trigger={trigger} />
       )}
       <FormTextField
         control={control}

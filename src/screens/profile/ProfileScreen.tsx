@@ -29,7 +29,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { storedAnswers, saveAnswers } = useProfileAnswers();
   const options = { units, languageTag: locale.languageTag };
 
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, trigger, formState } = useForm({
     resolver: zodResolver(createProfileFormSchema(storedAnswers, options)),
     // Untouched fields follow changes that arrive from another phone.
     values: createProfileFormValues(storedAnswers, options),
@@ -75,7 +75,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
       {willClearTargets && <Banner message={strings.profile.targetsWillClear} />}
       <View style={styles.section}>
         <SectionHeader title={strings.profile.measurements} />
-        <MeasurementFields control={control} units={units} />
+        <MeasurementFields control={control} trigger={trigger} units={units} />
         <Text variant="caption" color="textMuted" style={styles.note}>
           {strings.profile.weightNote}
         </Text>

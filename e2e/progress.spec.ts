@@ -1,0 +1,154 @@
+import type { ApiSchemas } from '../src/api/apiTypes';
+import { openApp } from './support/openApp';
+import {
+  buildWeightRecord,
+  COMPLETE_PROFILE,
+  openSettingsRow,
+} from './support/progressData';
+import { expect, getButton, openTab, test } from './support/test';
+import { createTestUser, type TestUser } from './support/testUser';
+
+async function pullRecords(user: TestUser) {
+  return (await user.api.get<ApiSchemas['PullResponse']>('/sync')).data;
+}
+
+test('pregnancy disables Suggest with a reason and keeps manual targets editable @acceptance-8', async ({
+  page,
+}) => {
+  const user = await createTestUser({
+    profiles: [{ ...COMPLETE_PROFILE, pregnantOrBreastfeeding: true }],
+    weights: [buildWeightRecord(0, 60)],
+  });
+  await openApp(page, user);
+
+  await openSettingsRow(page, 'Daily targets');
+
+  await expect(getButton(page, 'Suggest')).toBeDisabled();
+  await expect(page.getByText('aren’t suggested during pregnancy')).toBeVisible();
+  await page.getByLabel('Calories (kcal)').fill('2,300');
+  await getButton(page, 'Save targets').click();
+  await expect
+    .poll(() => pullRecords(user))
+    .toMatchObject({ targets: [{ kcal: 2300, source: 'manual' }] });
+});
+
+test('Trends draws five weights as five points in pounds @acceptance-12', async ({
+  page,
+}) => {
+  const user = await createTestUser({
+    preferences: [{ units: 'imperial' }],
+    weights: [
+      buildWeightRecord(200, 75),
+      buildWeightRecord(30, 73),
+      buildWeightRecord(20, 73.5),
+      buildWeightRecord(10, 72.5),
+      buildWeightRecord(0, 72),
+    ],
+  });
+  await openApp(page, user);
+
+  await openTab(page, 'Trends');
+
+  const chart = page.getByRole('img', {
+    name: /5 entries, from 165\.3 lb .* to 158\.7 lb/,
+  });
+  await expect(chart.locator('circle')).toHaveCount(5);
+  await expect(chart.getByText('160', { exact: true })).toBeVisible();
+});
+
+test('onboarding shows once per account, not once per phone', async ({
+  page,
+  secondPage,
+}) => {
+  const user = await createTestUser({ isOnboarded: false });
+  await openApp(page, user);
+
+  await getButton(page, 'Skip').click();
+  await getButton(page, 'I understand').click();
+  await expect
+    .poll(() => pullRecords(user))
+    .toMatchObject({ preferences: [{ disclaimerAcceptedAt: expect.any(String) }] });
+  await openApp(secondPage, user);
+
+  await expect(secondPage.getByText('Nothing logged yet')).toBeVisible();
+});
+
+test('turning on pregnancy clears suggested targets and says so', async ({ page }) => {
+  const user = await createTestUser({
+    profiles: [COMPLETE_PROFILE],
+    targets: [{ kcal: 1815, proteinG: 96, source: 'suggested' }],
+  });
+  await openApp(page, user);
+  await openSettingsRow(page, 'Profile');
+
+  await page.getByRole('switch', { name: 'Pregnant or breastfeeding' }).click();
+  await getButton(page, 'Save profile').click();
+
+  await expect(page.getByText('Your suggested targets were cleared')).toBeVisible();
+  await expect
+    .poll(async () => (await pullRecords(user)).targets)
+    .toEqual([
+      { id: expect.any(String), updatedAt: expect.any(String), source: 'manual' },
+    ]);
+});
+
+test('a weight added offline reaches the server after reconnecting', async ({ page }) => {
+  const user = await createTestUser();
+  await openApp(page, user);
+  await openSettingsRow(page, 'Weight');
+  await getButton(page, 'Add weight').click();
+  await page.context().setOffline(true);
+
+  await page.getByLabel('Weight (kg)').fill('72,4');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Today, 72.4 kg, Waiting to sync')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect.poll(() => pullRecords(user)).toMatchObject({ weights: [{ kg: 72.4 }] });
+});
+
+test('a calorie bar opens its day on the second tap', async ({ page }) => {
+  await openApp(page, await createTestUser({ hasSampleJournal: true }));
+  await openTab(page, 'Trends');
+  await getButton(page, 'Previous week').click();
+  const bar = getButton(page, /^Wednesday, .* kcal$/);
+  const [, date = ''] =
+    /^(Wednesday, \w+ \d+)/.exec((await bar.getAttribute('aria-label')) ?? '') ?? [];
+
+  await bar.click();
+  await expect(page.getByText(/^Wed, .* · .* kcal$/)).toBeVisible();
+  await bar.click();
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await expect(page.getByRole('radio', { name: date, checked: true })).toBeVisible();
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('forms saved untouched change no record', async ({ page }) => {
+    const user = await createTestUser({
+      profiles: [{ ...COMPLETE_PROFILE, heightCm: 180.34 }],
+      weights: [buildWeightRecord(3, 72.121187)],
+      targets: [{ kcal: 2100, proteinG: 115, source: 'suggested' }],
+    });
+    const { profiles, weights, targets } = await pullRecords(user);
+    await openApp(page, user);
+
+    await openSettingsRow(page, 'Profile');
+    await expect(page.getByLabel('Height (cm)')).toHaveValue('180,3');
+    await getButton(page, 'Save profile').click();
+    await openSettingsRow(page, 'Daily targets');
+    await getButton(page, 'Save targets').click();
+    await openSettingsRow(page, 'Weight');
+    await getButton(page, /, 72,1 kg$/).click();
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Back').click();
+
+    await expect(page.getByText('All changes synced').first()).toBeVisible();
+    expect(await pullRecords(user)).toMatchObject({ profiles, weights, targets });
+  });
+});
