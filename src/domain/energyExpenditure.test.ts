@@ -84,20 +84,33 @@ describe('estimateEnergyExpenditure', () => {
   });
 });
 
-describe('simulated people with 0.7 kg of scale noise and daily weights', () => {
-  it.each([
-    ['every day is logged', 0, 0],
-    ['15% of days are partly logged and 15% not at all', 0.15, 0.15],
-  ])(
-    'have a median error under 150 kcal when %s',
-    (_name, partialDayShare, unloggedDayShare) => {
-      const actual = simulateMedianError({
-        weightIntervalDays: 1,
-        partialDayShare,
-        unloggedDayShare,
-      });
+describe('simulated people with 0.7 kg of scale noise', () => {
+  const buildScenario = (weightIntervalDays: number, faultyDayShare: number) => ({
+    weightIntervalDays,
+    partialDayShare: faultyDayShare,
+    unloggedDayShare: faultyDayShare,
+  });
 
-      expect(actual).toBeLessThan(150);
+  it.each([0, 0.15])(
+    'have a median error under 150 kcal with daily weights and a faulty day share of %d',
+    (faultyDayShare) => {
+      expect(simulateMedianError(buildScenario(1, faultyDayShare))).toBeLessThan(150);
+    },
+  );
+
+  it.each([
+    [1, 0, 86],
+    [1, 0.15, 82],
+    [3, 0, 144],
+    [7, 0, 181],
+  ])(
+    'have the error in docs/methods.md with a weight every %d days and a faulty day share of %d',
+    (weightIntervalDays, faultyDayShare, expected) => {
+      const actual = simulateMedianError(
+        buildScenario(weightIntervalDays, faultyDayShare),
+      );
+
+      expect(Math.round(actual)).toBe(expected);
     },
   );
 });
