@@ -35,6 +35,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.ts' },
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: 'app.ts' },
   ],
   webServer: {
     command: 'go -C server run ./dev',

@@ -16,6 +16,7 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { SyncStatusScreen } from '../screens/settings/SyncStatusScreen';
+import { useDailyReminder } from '../screens/settings/useDailyReminder';
 import { TargetsScreen } from '../screens/targets/TargetsScreen';
 import { WeightScreen } from '../screens/weight/WeightScreen';
 import { usePreferences } from '../store/journalHooks';
@@ -37,6 +38,7 @@ export function RootNavigator() {
   const { status } = useSession();
   const isOnboarded = usePreferences().disclaimerAcceptedAt !== undefined;
   const isJournalOpen = status !== 'signedOut';
+  useDailyReminder();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {!isJournalOpen && (

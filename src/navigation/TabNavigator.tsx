@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { JournalScreen } from '../screens/journal/JournalScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { useDailyReminder } from '../screens/settings/useDailyReminder';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { TrendsScreen } from '../screens/trends/TrendsScreen';
 import type { TabParams } from './routes';
@@ -11,7 +10,6 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
-  useDailyReminder();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

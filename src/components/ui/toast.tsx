@@ -33,6 +33,10 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast({ message: getErrorText(error), tone: 'error' });
 }
@@ -54,7 +58,7 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent) {
         <TextButton
           label={action.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         />
