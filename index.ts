@@ -12,4 +12,5 @@ import { registerWidgetTask } from './src/widget/widgetTask';
 const services = createNativeServices(readBuildConfig());
 void registerWidgetTask(services);
 
+void registerWidgetTask(services);
 registerRootComponent(() => createElement(App, { services }));

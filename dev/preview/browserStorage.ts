@@ -1,10 +1,12 @@
 import { clear, createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 
+import type { Widget } from '../../src/services/device';
 import type { RecordingFiles } from '../../src/services/native/audio';
 import type { PhotoFiles } from '../../src/services/photos';
 import type { KeyValueStorage, TokenStorage } from '../../src/services/storage';
 
 const TOKEN_KEY = 'mealjot.dev.token';
+const WIDGET_KEY = 'mealjot.dev.widget';
 
 /** IndexedDB, because a journal of several years exceeds the localStorage quota. */
 export const browserStorage: KeyValueStorage = {
@@ -23,6 +25,11 @@ export const browserTokenStorage: TokenStorage = {
   getToken: async () => localStorage.getItem(TOKEN_KEY),
   setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
   removeToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+export const browserWidget: Widget = {
+  writeSnapshot: (json) => localStorage.setItem(WIDGET_KEY, json),
+  clearSnapshot: () => localStorage.removeItem(WIDGET_KEY),
 };
 
 const readUri = async (uri: string) => (await fetch(uri)).arrayBuffer();

@@ -6,7 +6,6 @@ import type { Services } from '../../src/services/services';
 import { createFakeAppleSignIn } from '../fakes/fakeAppleSignIn';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { FAKE_CONFIG } from '../fakes/fakeConfig';
-import { createFakeWidget } from '../fakes/fakeDevice';
 import { createFakeReminders } from '../fakes/fakeReminders';
 import { getStandInSettings } from '../standInSettingsStore';
 import {
@@ -20,6 +19,7 @@ import {
   browserRecordingFiles,
   browserStorage,
   browserTokenStorage,
+  browserWidget,
 } from './browserStorage';
 import { installPageStyles } from './pageStyles';
 import { PreviewAppleButton } from './PreviewAppleButton';
@@ -39,7 +39,7 @@ export function createPreviewServices(): Services {
     lifecycle: createAppLifecycle(),
     createBilling: (client) => createFakeBilling(client, getStandInSettings),
     reminders: createFakeReminders(getStandInSettings),
-    widget: createFakeWidget(),
+    widget: browserWidget,
     photoPicker: createPhotoPicker(
       async () => getStandInSettings().cameraPermission === 'granted',
     ),

@@ -44,7 +44,6 @@ export function useTranscription(recording: Recording): Transcription {
     enabled: isOnline && !isWithheld,
     staleTime: Infinity,
     gcTime: 0,
-    retry: false,
     refetchOnWindowFocus: false,
   });
 

@@ -15,7 +15,9 @@ export function PaywallHeading({ isSubscribed }: { isSubscribed: boolean }) {
   const text = strings.paywall;
 
   function describeAccount(): string {
-    if (isSubscribed || entitlement.pro) return text.active;
+    if (isSubscribed) return text.active;
+    // The cache says Pro, but the server has not confirmed it yet.
+    if (entitlement.pro) return text.manualIsFree;
     const freeEstimateNote = freeEstimateUsed
       ? text.freeEstimateUsed
       : text.freeEstimateLeft;

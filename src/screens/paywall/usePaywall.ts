@@ -35,9 +35,7 @@ export function usePaywall() {
       return { plans, entitlement };
     },
     enabled: isOnline,
-    staleTime: 0,
     gcTime: 0,
-    retry: false,
     refetchOnWindowFocus: false,
   });
 

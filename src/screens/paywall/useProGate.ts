@@ -6,7 +6,7 @@ import { useSession } from '../../store/sessionHooks';
 export const paywallResult = createScreenResult<'proSecured'>();
 
 /** A cached entitlement may have expired since it was fetched. */
-function isCurrent({ pro, expiresAt }: Entitlement): boolean {
+export function isEntitlementCurrent({ pro, expiresAt }: Entitlement): boolean {
   return pro && (expiresAt === undefined || Date.parse(expiresAt) > Date.now());
 }
 
@@ -22,7 +22,9 @@ export function useProGate() {
   }
 
   async function ensurePro(): Promise<boolean> {
-    return (entitlement !== undefined && isCurrent(entitlement)) || showPaywall();
+    return (
+      (entitlement !== undefined && isEntitlementCurrent(entitlement)) || showPaywall()
+    );
   }
 
   return { ensurePro, showPaywall };
