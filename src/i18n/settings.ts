@@ -92,7 +92,7 @@ export const settingsStrings = {
     photoRejected: 'Its photo wasn’t accepted. Replace or remove the photo.',
     fieldRejected: (field: string) =>
       `The ${field} wasn’t accepted. Edit it and save again.`,
-    recordRejected: 'It wasn’t accepted. Save it again, or tap Sync now.',
+    recordRejected: 'It wasn’t accepted. Check it and save it again.',
     fieldNames: {
       name: 'name',
       portionText: 'portion',

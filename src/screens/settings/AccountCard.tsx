@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAccount } from '../../store/sessionHooks';
 import { createStyles } from '../../theme/createStyles';
 import { radii, spacing } from '../../theme/tokens';
+import { isEntitlementCurrent } from '../paywall/useProGate';
 import { useSyncSummary } from './useSyncSummary';
 
 /** Who is signed in, their plan and the sync status. It opens the sync details. */
@@ -17,7 +18,8 @@ export function AccountCard() {
   const navigation = useAppNavigation();
   const { email = strings.settings.appleAccount, entitlement } = useAccount();
   const { condition, summary } = useSyncSummary();
-  const planName = strings.settings.subscription[entitlement.pro ? 'pro' : 'free'];
+  const isPro = isEntitlementCurrent(entitlement);
+  const planName = strings.settings.subscription[isPro ? 'pro' : 'free'];
   const needsAttention = condition === 'expired' || condition === 'rejected';
 
   return (
@@ -37,8 +39,8 @@ export function AccountCard() {
             {summary}
           </Text>
         </View>
-        <View style={[styles.badge, entitlement.pro && styles.proBadge]}>
-          <Text variant="captionStrong" color={entitlement.pro ? 'primary' : 'textMuted'}>
+        <View style={[styles.badge, isPro && styles.proBadge]}>
+          <Text variant="captionStrong" color={isPro ? 'primary' : 'textMuted'}>
             {planName}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import { MenuRow } from '../../components/ui/MenuRow';
-import type { Rejection } from '../../domain/records';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
+import { formatRejection } from '../../i18n/formatRejection';
 import { useAppNavigation } from '../../navigation/routes';
 import type { RejectedRecord } from '../../store/sessionHooks';
 
@@ -13,15 +13,6 @@ const EDITOR_ROUTES = {
   targets: 'Targets',
   profiles: 'Profile',
 } as const;
-
-function formatRejection(rejection: Rejection | undefined): string {
-  // A path such as `items.0.kcal` ends with the field's name.
-  const field = rejection?.fields?.[0]?.split('.').at(-1) ?? '';
-  if (field === 'photoPath' || rejection?.code === 'invalid_photo')
-    return sync.photoRejected;
-  const fieldName = sync.fieldNames[field];
-  return fieldName ? sync.fieldRejected(fieldName) : sync.recordRejected;
-}
 
 /** A change that the server refused, with the reason. It opens the record's editor. */
 export function RejectedRecordRow({ type, id, record, rejection }: RejectedRecord) {

@@ -6,6 +6,7 @@ import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useAccount } from '../../store/sessionHooks';
+import { isEntitlementCurrent } from '../paywall/useProGate';
 import { LinkRow } from './LinkRow';
 
 export function SubscriptionSection() {
@@ -14,7 +15,8 @@ export function SubscriptionSection() {
   const { config } = useServices();
   const { formatDate } = useFormatters();
   const { entitlement, freeEstimateUsed } = useAccount();
-  const { pro: isPro, plan, expiresAt } = entitlement;
+  const { plan, expiresAt } = entitlement;
+  const isPro = isEntitlementCurrent(entitlement);
   const endDate =
     expiresAt && formatDate(toLocalDate(new Date(expiresAt)), 'shortWithYear');
   const freeEstimateStatus = freeEstimateUsed
