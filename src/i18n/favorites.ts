@@ -18,7 +18,7 @@ export const favoritesStrings = {
   },
   noResults: {
     title: 'No favorites found',
-    message: 'Try the name of the meal or of a food in it.',
+    message: 'Try a meal’s name or a food in it.',
     action: 'Show all favorites',
   },
 };

@@ -6,12 +6,12 @@ export const journalStrings = {
   allTypes: 'All',
   empty: {
     title: 'Your journal is empty',
-    message: 'Every meal you log shows up here, day by day.',
+    message: 'Every meal you log shows up here.',
     action: 'Add a meal',
   },
   noResults: {
     title: 'No meals found',
-    message: 'Try another word, or look in all meal types.',
+    message: 'Try another word or meal type.',
     action: 'Show all meals',
   },
 };

@@ -1,29 +1,36 @@
-import { StyleSheet, View } from 'react-native';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MACROS, type Macros } from '../../domain/nutrition';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { Text } from '../ui/Text';
-import { MacroDot } from './MacroDot';
+import { MACRO_COLORS } from './appearance';
 
-/** "P 23 g  C 27 g  F 21 g", each after its colored dot. */
+const NO_BREAK_SPACE = '\u00a0';
+
+/**
+ * "P 23 g  C 27 g  F 21 g", each after its colored dot. It is one native text view, which
+ * keeps list rows cheap.
+ */
 export function MacroLine({ macros }: { macros: Macros }) {
   const { formatGrams } = useFormatters();
   return (
-    <View style={styles.line}>
-      {MACROS.map((macro) => (
-        <View key={macro} style={styles.macro}>
-          <MacroDot macro={macro} />
-          <Text variant="small" color="textMuted">
-            {`${strings.common.macroInitials[macro]} ${formatGrams(macros[macro])}`}
+    <Text variant="small" color="textMuted" style={styles.line}>
+      {MACROS.map((macro, index) => (
+        <Fragment key={macro}>
+          {index > 0 && '  '}
+          <Text variant="small" color={MACRO_COLORS[macro]} style={styles.dot}>
+            ●
           </Text>
-        </View>
+          {` ${strings.common.macroInitials[macro]} ${formatGrams(macros[macro])}`.replaceAll(
+            ' ',
+            NO_BREAK_SPACE,
+          )}
+        </Fragment>
       ))}
-    </View>
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 9 },
-  macro: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-});
+const styles = StyleSheet.create({ line: { flexShrink: 1 }, dot: { fontSize: 10 } });

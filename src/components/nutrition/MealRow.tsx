@@ -70,7 +70,7 @@ export const MealRow = memo(function MealRow({
           </View>
           <NumberText variant="bodyStrong">{formatNumber(totals.kcal)}</NumberText>
         </View>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.wrap]}>
           <MacroLine macros={totals} />
           <Text variant="small" color="textMuted">
             {time}
@@ -103,7 +103,8 @@ const styles = StyleSheet.create({
   photo: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.field },
   body: { flex: 1, gap: spacing.xs },
   skeletonBody: { gap: 10 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: spacing.sm },
+  wrap: { flexWrap: 'wrap' },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrink: { flexShrink: 1 },
 });

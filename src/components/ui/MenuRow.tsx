@@ -28,7 +28,9 @@ export function MenuRow({
   iconColor,
   isDestructive,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" color="textMuted" size={16} />,
+  trailing = onPress && !isDestructive && (
+    <Icon name="chevron-forward" color="textMuted" size={16} />
+  ),
 }: MenuRowProps) {
   const content = (
     <>

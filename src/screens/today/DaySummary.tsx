@@ -13,7 +13,7 @@ import { CalorieRing } from './CalorieRing';
 import { MacroBar } from './MacroBar';
 
 const NARROW_WINDOW_WIDTH = 375;
-const NARROW_RING_SIZE = 104;
+const NARROW_RING_SIZE = 98;
 const MIN_BAR_WIDTH = 118;
 
 export function DaySummary({ totals }: { totals: Nutrients }) {
@@ -21,13 +21,14 @@ export function DaySummary({ totals }: { totals: Nutrients }) {
   const { width, fontScale } = useWindowDimensions();
   const { formatNumber, formatKcal } = useFormatters();
   const targets = useTargets();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
   const shares = calculateMacroShares(totals);
   return (
-    <Card variant="raised" style={styles.card}>
+    <Card variant="raised" style={[styles.card, isNarrow && styles.narrowCard]}>
       <CalorieRing
         totals={totals}
         targetKcal={targets.kcal}
-        size={width < NARROW_WINDOW_WIDTH ? NARROW_RING_SIZE : sizes.ring}
+        size={isNarrow ? NARROW_RING_SIZE : sizes.ring}
       />
       {/* With large text the bars no longer fit beside the ring, and wrap below it. */}
       <View style={[styles.bars, { flexBasis: MIN_BAR_WIDTH * fontScale }]}>
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 18,
   },
+  narrowCard: { padding: spacing.block, gap: spacing.md },
   bars: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
   link: { alignSelf: 'flex-start' },
 });
