@@ -13,3 +13,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+// React Query notifies from a timer by default, which runs outside the test's act() scope.
+require('@tanstack/react-query').notifyManager.setScheduler(queueMicrotask);
