@@ -22,10 +22,6 @@ var (
 // addAddition adds a food that follows "with" or "on".
 func (b *mealBuilder) addAddition(match foodMatch, current *phrase) {
 	base, head, amount := b.base, match.getHeadTerm(), current.quantity
-	// In "pizza with mushrooms weighing 200 g" the weight is the pizza's.
-	if amount.isMeasureTrailing && !amount.hasCount && amount.unit == "" && isComposite(base.food) && !sideTerms[head] && base.takeMeasure(amount) {
-		amount = quantity{}
-	}
 	if breadTerms[head] && amount.isStated() || !breadTerms[head] && !sideTerms[head] {
 		b.removeDefaultFillings()
 	}
@@ -36,7 +32,9 @@ func (b *mealBuilder) addAddition(match foodMatch, current *phrase) {
 	portion := choosePortion(match.mention, amount)
 	ingredient := base.findIngredient(match.food)
 	switch {
-	case amount.isStated() && !b.isWrapper(head), current.isExtra:
+	case amount.isStated() && !b.isWrapper(head):
+	case current.isExtra:
+		portion = limitTopping(match.food, portion)
 	case ingredient != nil && ingredient.Food != match.food && replaceableNouns[findNoun(match.food)] && !slices.Equal(collectTerms(match.words), []string{findNoun(match.food)}):
 		grams := max(base.subtractIngredient(ingredient), min(portion.Grams, minReplacementGrams))
 		portion = catalog.Portion{Amount: catalog.RoundToTenth(grams), Unit: "g", Grams: grams}
@@ -64,7 +62,8 @@ func (b *mealBuilder) isImplied(addition mention) bool {
 	}
 	// The weight of a dish covers its toppings: "200 g of pizza with ham".
 	isInWeight := base.amount.measureUnit != "" && !sideTerms[head] && base.named.getHeadTerm() != "salad"
-	return b.isWrapper(head) || isComposite(base.food) && (isInWeight || genericTerms[head] && len(addition.words) == 1)
+	isInWater := b.relation == joinerOn && head == "water" && len(addition.words) == 1
+	return isInWater || b.isWrapper(head) || isComposite(base.food) && (isInWeight || genericTerms[head] && len(addition.words) == 1)
 }
 
 // fitAddition adapts the usual portion of an addition to the base.
@@ -87,11 +86,8 @@ func (b *mealBuilder) fitAddition(addition mention, usual catalog.Portion) catal
 }
 
 // omitIngredient subtracts an excluded ingredient from the base.
-func (b *mealBuilder) omitIngredient(excluded mention, amount quantity) {
+func (b *mealBuilder) omitIngredient(excluded mention) {
 	base := b.base
-	if amount.isMeasureTrailing {
-		base.takeMeasure(amount)
-	}
 	ingredient := base.findIngredient(excluded.food)
 	if ingredient == nil && breadTerms[excluded.getHeadTerm()] && isInBread(base.food) {
 		ingredient = &catalog.Ingredient{Food: excluded.food, Grams: excluded.food.Portions[0].Grams}
@@ -100,15 +96,6 @@ func (b *mealBuilder) omitIngredient(excluded mention, amount quantity) {
 		base.subtractIngredient(ingredient)
 		base.omittedNames = append(base.omittedNames, joinWords(excluded.words))
 	}
-}
-
-// takeMeasure applies a later phrase's measure if the base has none, and reports whether it did.
-func (b *baseFood) takeMeasure(amount quantity) bool {
-	if b.amount.measureUnit != "" || b.isEmptied {
-		return false
-	}
-	b.amount, b.portion = amount, choosePortion(b.named, amount)
-	return true
 }
 
 // subtractIngredient removes an ingredient's nutrients from the portion and returns its weight.

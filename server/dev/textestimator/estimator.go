@@ -36,7 +36,8 @@ func (e *Estimator) Estimate(_ context.Context, input estimate.Input) ([]estimat
 	correctSpelling(e.foods, tokens)
 	markNames(e.foods, tokens)
 	applyRegionalMeanings(tokens)
-	phrases := mergeSharedHeads(e.foods, readPhrases(tokens))
+	phrases := mergeSharedHeads(e.foods, mergeInvertedNames(e.foods, readPhrases(tokens)))
+	moveTrailingMeasures(e.foods, phrases)
 
 	var items []estimate.Item
 	for _, added := range buildEntries(e.foods, phrases) {

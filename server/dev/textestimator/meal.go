@@ -1,6 +1,11 @@
 package textestimator
 
-import "mealjot/server/internal/catalog"
+import (
+	"regexp"
+	"slices"
+
+	"mealjot/server/internal/catalog"
+)
 
 // entry is one food of the meal. Its food is nil when nothing in the catalog matched.
 type entry struct {
@@ -49,7 +54,7 @@ func (b *mealBuilder) addPhrase(current *phrase) {
 	switch {
 	case b.relation == joinerWithout:
 		if isMatched && b.base != nil {
-			b.omitIngredient(match.mention, current.quantity)
+			b.omitIngredient(match.mention)
 		}
 	case !isMatched:
 		b.addUnknownFood(current)
@@ -62,11 +67,18 @@ func (b *mealBuilder) addPhrase(current *phrase) {
 
 func (b *mealBuilder) addUnknownFood(current *phrase) {
 	// Without an amount, "to celebrate" and "in the park" are remarks and not unknown foods.
-	isRemark := current.joiner == joinerRemark || current.joiner == joinerOn
+	isRemark := current.joiner == joinerRemark || current.joiner == joinerOn || !slices.ContainsFunc(current.words, isPossibleNoun)
 	if !isRemark || current.unit != "" || current.measureUnit != "" {
 		b.entries = append(b.entries, &entry{name: joinWords(current.words), portion: describeQuantity(current.quantity)})
 	}
 }
+
+// isPossibleNoun rules out qualifiers and, by their endings, most participles and adverbs.
+func isPossibleNoun(word token) bool {
+	return !isQualifierWord(word.word) && !nonNounPattern.MatchString(word.word)
+}
+
+var nonNounPattern = regexp.MustCompile(`^[a-z]{2,}([^e]ed|[^l]ly|ful|ious)$`)
 
 // isMainFood reports whether a phrase ends a list of additions: "toast with jam and a latte".
 func isMainFood(match foodMatch, current *phrase) bool {
@@ -90,6 +102,11 @@ func (b *mealBuilder) resolveDryOats(match foodMatch, current *phrase) foodMatch
 func (b *mealBuilder) addBase(match foodMatch, current *phrase) {
 	added := b.addEntry(match.food, choosePortion(match.mention, current.quantity))
 	b.base, b.relation = &baseFood{entry: added, named: match.mention, amount: current.quantity}, joinerList
+
+	if containsWord(match.words, token{word: "with"}) {
+		// "Pasta with tomato sauce" is one name, but "and ham" continues its "with".
+		b.relation = joinerWith
+	}
 
 	head := match.getHeadTerm()
 	isAssembled := carrierTerms[head] && current.measureUnit == "" && !bulkUnits[current.unit]

@@ -61,6 +61,48 @@ func (p *phrase) addDetails(details *phrase) {
 	p.size = cmp.Or(p.size, details.size)
 }
 
+// mergeInvertedNames joins names in USDA's order: "bread, french" and "cheese, cheddar, 30 g".
+func mergeInvertedNames(foods *catalog.Catalog, phrases []*phrase) []*phrase {
+	var merged []*phrase
+	for _, current := range phrases {
+		if len(merged) > 0 && current.joiner == joinerList && (!current.isStated() || current.isMeasureTrailing) {
+			previous := merged[len(merged)-1]
+			joined, isJoinedName := foods.LookUp(collectTerms(slices.Concat(current.words, previous.words)))
+			// "Salad, chicken" stays two foods, because chicken is not a chicken salad.
+			if alone, isName := foods.LookUp(collectTerms(current.words)); isJoinedName && (!isName || alone == joined) {
+				previous.addDetails(current)
+				continue
+			}
+		}
+		merged = append(merged, current)
+	}
+	return merged
+}
+
+// moveTrailingMeasures gives a dish the weight that follows the list of its parts, as in "a burrito
+// with egg and potato weighing 190 g". It does the same for any food after "without".
+func moveTrailingMeasures(foods *catalog.Catalog, phrases []*phrase) {
+	for index, dish := range phrases {
+		parts := phrases[index+1:]
+		if dish.measureUnit != "" || len(parts) == 0 || parts[0].joiner != joinerWith && parts[0].joiner != joinerWithout {
+			continue
+		}
+		endIndex := slices.IndexFunc(parts, func(part *phrase) bool { return part.isStated() || part.joiner == joinerBreak })
+		if endIndex < 0 {
+			continue
+		}
+		last := parts[endIndex]
+		if !last.isMeasureTrailing || last.hasCount || last.unit != "" || last.joiner == joinerBreak {
+			continue
+		}
+		match, isMatched := matchFood(foods, dish.words)
+		isSide := sideTerms[last.words[len(last.words)-1].terms[0]]
+		if parts[0].joiner == joinerWithout && endIndex == 0 || isMatched && isComposite(match.food) && !isSide {
+			dish.measure, dish.measureUnit, last.quantity = last.measure, last.measureUnit, quantity{}
+		}
+	}
+}
+
 var (
 	// alwaysSharedTerms end names whose fillings are usually listed: "ham and tomato sandwich".
 	alwaysSharedTerms = newTermSet("sandwich toastie panini wrap sub omelette smoothie quesadilla")

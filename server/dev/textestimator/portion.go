@@ -80,12 +80,13 @@ func chooseUnsizedPortion(named mention, amount quantity) catalog.Portion {
 	}
 }
 
-// isCountableInPlural reports whether a bare plural means two, as "eggs" does and "fries" does not.
+// isCountableInPlural reports whether a bare plural means two, as "eggs" does. "Fries" and
+// "potatoes" are one usual portion.
 func isCountableInPlural(food *catalog.Food) bool {
 	const maxPieceKcal = 280
 	usual := food.Portions[0]
 	name, _, _ := strings.Cut(food.Name, ",")
-	return !isPlural(name) && food.CalculateNutrients(usual.Grams).Kcal < maxPieceKcal && !hasAnyUnit(food, "bag", "package")
+	return !isPlural(name) && usual.Unit != "medium" && food.CalculateNutrients(usual.Grams).Kcal < maxPieceKcal && !hasAnyUnit(food, "bag", "package")
 }
 
 // findPiece returns what a bare number counts: whole items, else pieces, else usual portions.

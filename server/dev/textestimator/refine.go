@@ -31,6 +31,8 @@ var tableSynonyms = map[string]string{
 
 // findDetailedRow tries all details, then only those that state a form, then USDA's words for them.
 func findDetailedRow(foods *catalog.Catalog, head mention, details []token) (*catalog.Food, bool) {
+	// "Dry lentils, cooked with onion" were weighed dry.
+	foodTerms := collectTerms(slices.DeleteFunc(slices.Clone(head.words), func(word token) bool { return word.word == "cooked" }))
 	var stateTerms, synonymTerms []string
 	for _, detail := range details {
 		if stateWords[detail.word] {
@@ -42,7 +44,7 @@ func findDetailedRow(foods *catalog.Catalog, head mention, details []token) (*ca
 		if len(detailTerms) == 0 {
 			continue
 		}
-		if row, isFound := foods.FindTableRow(slices.Concat(detailTerms, collectTerms(head.words))); isFound {
+		if row, isFound := foods.FindTableRow(slices.Concat(detailTerms, foodTerms)); isFound {
 			return row, true
 		}
 	}

@@ -71,7 +71,11 @@ func findUnitGrams(food *catalog.Food, unit string, count float64) float64 {
 			return usual.UnitGrams()
 		}
 		return min(findPiece(food, 1).UnitGrams(), 35)
-	case unit == "piece" || unit == "stick" || unit == "ball" || unit == "link" || unit == "patty":
+	case unit == "stick":
+		return min(findPiece(food, count).UnitGrams(), 30)
+	case unit == "footlong":
+		return max(2*usual.Grams, 400)
+	case unit == "piece" || unit == "ball" || unit == "link" || unit == "patty":
 		return findPiece(food, count).UnitGrams()
 	default:
 		return usual.Grams

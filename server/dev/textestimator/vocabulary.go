@@ -76,7 +76,7 @@ func buildUnitWords() map[string]string {
 		"bite":    "bite bites mouthful mouthfuls", "patty": "patty patties", "leaf": "leaf leaves",
 		"pinch": "pinch pinches dash sprinkle sprinkling", "splash": "splash splashes drop squeeze",
 		"bunch": "bunch bunches", "loaf": "loaf loaves", "bit": "bit touch", "inch": "inch inches",
-		"pouch": "pouch pouches", "handful": "handful handfuls handfull",
+		"pouch": "pouch pouches", "handful": "handful handfuls handfull fistful fistfuls",
 	})
 	for unit := range strings.FieldsSeq(`bag ball bar block bottle bowl carton chunk clove cube cup dollop drizzle ear
 		fillet floret footlong jar knob ladle link mug pat pint plate quart rack rasher scoop sheet shot sip skewer
@@ -108,7 +108,8 @@ var fillerWords = catalog.NewWordSet(`
 	um uh erm ok okay yeah oh please log thanks things something everything stuff food foods combination variety
 	mix assorted type kind style brand etc hydrated hydration energized energy boost flavor flavour taste sweetness
 	workout gym pre post x rich pairing combined refresh refreshed quench thirst craving satisfy additional
-	additionally specifically lightly freshly perfectly fully finely thinly extra lot beverage level`)
+	additionally specifically lightly freshly perfectly fully finely thinly extra lot beverage level
+	appetizer recipe shared share ns nfs specified unspecified varieties various quantity either any`)
 
 // descriptorWords describe a preparation that does not change which food it is.
 var descriptorWords = catalog.NewWordSet(`
@@ -117,7 +118,7 @@ var descriptorWords = catalog.NewWordSet(`
 	seasoned salted unsalted spicy hot cold iced crispy creamy tender sweet green natural boneless skinless seedless
 	skin peel bone bones flesh crust coating shell drained enriched fortified bottled brewed commercial store
 	restaurant fast homestyle traditional original ready cut pan oven air marinated smashed pitted flavored fat
-	condiments toppings topping filling based coated flavoured refined vitamin vitamins calcium caffeine decaffeinated`)
+	condiments toppings topping filling coated flavoured refined trimmed vitamin vitamins calcium caffeine decaffeinated`)
 
 // stateWords change a food's nutrients so much that a USDA row may differ widely from the everyday food.
 var stateWords = catalog.NewWordSet(`raw dry dried uncooked powder powdered dehydrated diet light low free reduced
@@ -128,7 +129,7 @@ var detailWords = catalog.NewWordSet(`fried sauteed breaded battered canned froz
 	whole white brown red yellow black dark soft hard skim skimmed deep stir high sodium grain wheat instant mature`)
 
 // attributeWords turn the word before them into a description: "maple flavored", "sugar free".
-var attributeWords = catalog.NewWordSet("flavored flavoured free based coated fortified")
+var attributeWords = catalog.NewWordSet("flavored flavoured free coated fortified")
 
 func invertWordLists[Value comparable](lists map[Value]string) map[string]Value {
 	values := map[string]Value{}
