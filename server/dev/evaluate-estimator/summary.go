@@ -7,15 +7,13 @@ import (
 	"math"
 	"slices"
 	"strings"
-	"time"
 
+	"mealjot/server/internal/aiusage"
 	"mealjot/server/internal/catalog"
 	"mealjot/server/internal/estimate"
 )
 
 const (
-	// estimateTimeout equals the server's deadline, so a model that is too slow fails here too.
-	estimateTimeout    = 25 * time.Second
 	kcalToleranceRatio = 0.25
 	carbsToleranceG    = 7.5
 )
@@ -28,7 +26,8 @@ type result struct {
 }
 
 func estimateMeal(ctx context.Context, estimator estimate.Estimator, meal labelledMeal) result {
-	ctx, cancel := context.WithTimeout(ctx, estimateTimeout)
+	// A model that is too slow for the server fails here too.
+	ctx, cancel := context.WithTimeout(ctx, aiusage.Timeout)
 	defer cancel()
 	items, err := estimator.Estimate(ctx, estimate.Input{Text: meal.description})
 	if err == nil {

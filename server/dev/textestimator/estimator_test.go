@@ -121,7 +121,7 @@ func TestAdditionsFitTheirBase(t *testing.T) {
 	requireMeals(t, map[string]string{
 		"coffee with milk":            "Coffee, black: 1 cup + Milk, 2%: 1 splash",
 		"cereal with milk":            "Cereal: 1¼ cups + Milk, 2%: 1 cup",
-		"burrito with rice and beans": "Chicken burrito with rice, beans: 1 burrito",
+		"burrito with rice and salsa": "Chicken burrito with rice, salsa: 1 burrito",
 		"latte with whole milk":       "Latte: 1 medium + Whole milk: 320 g",
 		"ham on rye":                  "Ham: 2 slices + Rye bread: 2 slices",
 		"cheeseburger on a bun":       "Cheeseburger with bun: 1 burger",

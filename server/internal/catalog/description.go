@@ -80,6 +80,9 @@ func truncateName(name string) string {
 		return name
 	}
 	name = name[:maxNameLength+1]
+	if index := strings.LastIndex(name, " ("); index > strings.LastIndex(name, ")") {
+		return strings.TrimSuffix(name[:index], ",")
+	}
 	if index := strings.LastIndex(name, ","); index > 0 {
 		return name[:index]
 	}

@@ -48,7 +48,7 @@ var (
 	rowKindPriors = map[string]float32{"survey": 5, "brand": -5, "regional": -12}
 	// unusualTerms mark forms that are rarely eaten as they are.
 	unusualTerms = NewWordSet(joinTerms(ExtractTerms(
-		"dry dried dehydrated powder mix unprepared uncooked condensed concentrate imitation industrial meatless sodium")))
+		"dry dried dehydrated powder mix unprepared uncooked condensed concentrate imitation industrial meatless sodium sprouted")))
 )
 
 func buildIndex(everydayFoods []everydayFood, rows []tableRow) *index {
@@ -99,7 +99,7 @@ func (i *index) addRow(row *tableRow) {
 		prior += unusualRowPrior
 	}
 	// Users log meat as they eat it, so a raw cut ranks behind the cooked one.
-	if slices.Contains(terms, "raw") && row.per100g.ProteinG > 12 {
+	if slices.Contains(terms, "raw") && row.per100g.ProteinG > 12 && row.per100g.CarbsG < 6 {
 		prior += 2 * unusualRowPrior
 	}
 	i.addDocument(document{row: row, prior: prior}, terms, len(headTerms))
@@ -145,7 +145,7 @@ func (i *index) findCorrections(term string) []string {
 func (i *index) findNearTerms(term string, editCount int) []string {
 	var nearTerms []string
 	for _, candidate := range i.vocabulary {
-		if isWithinEdits(term, candidate, editCount) || isWithinEdits(term, spellOutTerm(candidate), editCount) {
+		if isWithinEdits(term, candidate, editCount) || candidate[0] == term[0] && isWithinEdits(term, spellOutTerm(candidate), editCount) {
 			nearTerms = append(nearTerms, candidate)
 		}
 	}

@@ -9,7 +9,7 @@ import (
 )
 
 const (
-	maxQueryTermCount = 12
+	maxQueryTermCount = 8
 
 	// What a query term adds to the score, by the way it matches.
 	exactWeight  = 100
@@ -115,9 +115,10 @@ func (i *index) collectMatches(terms []string, isFuzzy bool) []match {
 	var matches []match
 	// matchNumbers holds the 1-based index in matches of each document, or 0.
 	matchNumbers := make([]uint16, len(i.documents))
+	isCounted := make([]bool, len(i.documents))
 	for queryIndex, term := range terms {
 		factor := calculateTermFactor(terms, queryIndex)
-		isCounted := make([]bool, len(i.documents))
+		clear(isCounted)
 		addMatches := func(indexedTerms []string, weight float32) {
 			for _, indexedTerm := range indexedTerms {
 				for _, found := range i.postings[indexedTerm] {
@@ -170,6 +171,9 @@ func (i *index) rankMatches(matches []match, namedFood *Food) []match {
 		found.score = found.weight + matched.prior - float32(penalty)
 		if namedFood != nil && matched.food == namedFood {
 			found.score += sameNameBonus
+		}
+		if len(ranked) == maxRankedCount && found.score < ranked[maxRankedCount-1].score {
+			continue
 		}
 		position, _ := slices.BinarySearchFunc(ranked, found, func(first, second match) int {
 			return cmp.Or(cmp.Compare(second.score, first.score), cmp.Compare(first.documentIndex, second.documentIndex))

@@ -38,7 +38,7 @@ var spellingVariants = map[string]string{
 // FoldText returns text in lower case, without accents or apostrophes.
 func FoldText(text string) string {
 	return strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Mn, character) || character == '\'' || character == '’' {
+		if character > unicode.MaxASCII && unicode.Is(unicode.Mn, character) || character == '\'' || character == '’' {
 			return -1
 		}
 		return unicode.ToLower(character)
