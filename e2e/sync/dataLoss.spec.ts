@@ -263,3 +263,18 @@ test('more records than one push or one pull holds all arrive', async ({
 
   expect(second.listWeights()).toHaveLength(1200);
 });
+
+test('a corrected edit still wins over the version that it replaces', async ({
+  devices: { first, second },
+}) => {
+  const meal = buildMeal();
+  second.clockSkewMs = 120_000;
+  await second.actions.saveMeal(meal);
+  await syncInOrder(second, first);
+  first.clockSkewMs = DAY_MS;
+  await first.actions.saveMeal({ ...meal, sourceText: 'edited' });
+
+  await syncInOrder(first, second);
+
+  expect(second.listMeals()).toMatchObject([{ sourceText: 'edited' }]);
+});
