@@ -10,7 +10,6 @@ import { createNativeServices } from './src/services/native/createNativeServices
 import { registerWidgetTask } from './src/widget/widgetTask';
 
 const services = createNativeServices(readBuildConfig());
-void registerWidgetTask(services);
 
 void registerWidgetTask(services);
 registerRootComponent(() => createElement(App, { services }));
