@@ -1,10 +1,9 @@
-import Toast from 'react-native-toast-message';
 import { useCallback, useEffect, useState } from 'react';
 
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { showErrorToast } from '../../components/ui/toast';
+import { hideToast, showErrorToast } from '../../components/ui/toast';
 import { strings } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDraft, useDraftActions } from '../../store/draft';
@@ -25,7 +24,7 @@ export function AddMealScreen({ route }: ScreenProps<'AddMeal'>) {
   }, [openDraft, date]);
   useEffect(loadDraft, [loadDraft]);
   // The previous meal's toast would cover the Estimate button.
-  useEffect(() => Toast.hide(), []);
+  useEffect(() => hideToast(), []);
 
   if (status === 'ready' && draft)
     return <AddMealForm draft={draft} requestedDate={date} />;

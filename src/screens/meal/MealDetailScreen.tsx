@@ -1,4 +1,3 @@
-import Toast from 'react-native-toast-message';
 import { useState } from 'react';
 
 import { Banner } from '../../components/ui/Banner';
@@ -9,11 +8,12 @@ import { MenuGroup } from '../../components/ui/MenuGroup';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { showErrorToast, showToast } from '../../components/ui/toast';
+import { hideToast, showErrorToast, showToast } from '../../components/ui/toast';
 import { areMealsEqual } from '../../domain/mealCopies';
 import type { Meal } from '../../domain/records';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { strings } from '../../i18n';
+import { formatRejection } from '../../i18n/formatRejection';
 import { formatMealTitle } from '../../i18n/mealTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -68,7 +68,7 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
     await saveMeal(meal);
     haptics.notifySuccess();
     // An item's Undo no longer applies.
-    Toast.hide();
+    hideToast();
     closeScreen();
   };
 
@@ -121,7 +121,7 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
       {storedMeal?.rejection && (
         <Banner
           title={text.rejectedTitle}
-          message={strings.settings.sync.recordRejected}
+          message={formatRejection(storedMeal.rejection)}
         />
       )}
       <MealEditor meal={meal} onChange={changeMeal} />

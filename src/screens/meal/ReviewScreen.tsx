@@ -1,9 +1,8 @@
-import Toast from 'react-native-toast-message';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
-import { showErrorToast, showToast } from '../../components/ui/toast';
+import { hideToast, showErrorToast, showToast } from '../../components/ui/toast';
 import type { Meal } from '../../domain/records';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -42,7 +41,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
     navigation.popToTop();
     clearDraft();
     // An item's Undo no longer applies.
-    Toast.hide();
+    hideToast();
     if (reviewedMeal.localDate !== currentDate) {
       const day = formatRelativeDate(reviewedMeal.localDate, currentDate);
       showToast({ message: text.savedTo(day) });
