@@ -7,7 +7,8 @@ info:
 
     Optional fields are absent, never null. Text lengths count Unicode code points.
     A request body is limited to 64 KiB unless its operation has `x-max-body-bytes`.
-    The handler of an operation with `x-handler-validates-body` checks the body itself.
+    The handler of an operation with `x-handler-validates-body` checks the body itself, and
+    one with `x-handler-checks-session` checks for revocation in its own database query.
 security:
   - bearerAuth: []
 paths:
@@ -191,6 +192,7 @@ paths:
       description: |
         Errors: `invalid_cursor`; `resync_required` when the server was restored from a
         backup, after which the client pushes every record and pulls from the start.
+      x-handler-checks-session: true
       parameters:
         - name: since
           in: query
@@ -215,6 +217,7 @@ paths:
         Idempotent. The later `updatedAt` wins, and the greater `deviceId` breaks a tie.
         Unknown fields are dropped. More than 500 records in all is `payload_too_large`.
       x-max-body-bytes: 4194304
+      x-handler-checks-session: true
       x-handler-validates-body: true
       requestBody:
         required: true

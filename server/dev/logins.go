@@ -44,5 +44,5 @@ func setUpProLogin(ctx context.Context, application *app.App, email string) erro
 	if err != nil {
 		return fmt.Errorf("grant Pro to the test login: %w", err)
 	}
-	return sample.Load(ctx, application.Journal, userID, time.Now())
+	return sample.Load(ctx, application, userID, time.Now())
 }

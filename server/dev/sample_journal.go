@@ -21,7 +21,7 @@ func handleSampleJournal(application *app.App) http.HandlerFunc {
 			application.WriteError(w, r, apperror.New(apperror.InvalidRequest, "today is not a YYYY-MM-DD date", "today"))
 			return
 		}
-		if err := sample.Load(r.Context(), application.Journal, api.UserID(r.Context()), today); err != nil {
+		if err := sample.Load(r.Context(), application, api.UserID(r.Context()), today); err != nil {
 			application.WriteError(w, r, err)
 			return
 		}

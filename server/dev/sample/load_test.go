@@ -16,8 +16,8 @@ func TestLoadingTwiceStoresEachMealOnce(t *testing.T) {
 	userID := server.SignUp().Account.ID
 	expected := len(sample.BuildJournal(testdb.StartTime).Meals)
 
-	require.NoError(t, sample.Load(t.Context(), server.Journal, userID, testdb.StartTime))
-	require.NoError(t, sample.Load(t.Context(), server.Journal, userID, testdb.StartTime))
+	require.NoError(t, sample.Load(t.Context(), server.App, userID, testdb.StartTime))
+	require.NoError(t, sample.Load(t.Context(), server.App, userID, testdb.StartTime))
 
 	assert.Equal(t, expected, testdb.CountRows(t, server.Pool, "meals"))
 }

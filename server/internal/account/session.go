@@ -25,18 +25,9 @@ type Session struct {
 	ExpiresAt time.Time
 }
 
-// Authenticate returns the active session that token belongs to.
-func (s *Service) Authenticate(ctx context.Context, token string) (Session, error) {
-	session, err := s.ParseToken(token)
-	if err != nil {
-		return Session{}, err
-	}
-	return session, s.CheckSession(ctx, session)
-}
-
 // CheckSession returns an AccountDeleted or Unauthorized error if session is revoked.
 func (s *Service) CheckSession(ctx context.Context, session Session) error {
-	var isActive, isDeleted bool
+	var isActive bool
 	err := s.Pool.QueryRow(ctx, "select exists (select from sessions where id = $1)", session.ID).Scan(&isActive)
 	if err != nil {
 		return fmt.Errorf("load session: %w", err)
@@ -44,7 +35,14 @@ func (s *Service) CheckSession(ctx context.Context, session Session) error {
 	if isActive {
 		return nil
 	}
-	err = s.Pool.QueryRow(ctx, "select exists (select from deleted_accounts where user_id_hash = $1)",
+	return s.ExplainEndedSession(ctx, session)
+}
+
+// ExplainEndedSession returns the error for a session that has no row: AccountDeleted only if the
+// deletion is on record, because a restore can lose rows too.
+func (s *Service) ExplainEndedSession(ctx context.Context, session Session) error {
+	var isDeleted bool
+	err := s.Pool.QueryRow(ctx, "select exists (select from deleted_accounts where user_id_hash = $1)",
 		hashUserID(session.UserID)).Scan(&isDeleted)
 	if err != nil {
 		return fmt.Errorf("look up deleted account: %w", err)

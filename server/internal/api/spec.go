@@ -25,7 +25,9 @@ func (s *Server) enforceSpec(next http.Handler) http.Handler {
 		route := &routers.Route{Spec: s.Spec, Path: pattern, PathItem: pathItem, Method: r.Method, Operation: pathItem.GetOperation(r.Method)}
 
 		handler := s.validateRequest(route, next)
-		if security := route.Operation.Security; security == nil || len(*security) > 0 {
+		if route.Operation.Extensions["x-handler-checks-session"] == true {
+			handler = s.requireToken(handler)
+		} else if security := route.Operation.Security; security == nil || len(*security) > 0 {
 			handler = s.RequireSession(handler)
 		}
 		ctx, cancel := context.WithTimeout(r.Context(), requestTimeout)

@@ -10,13 +10,13 @@ import (
 
 // PullChanges handles GET /sync.
 func (s *Server) PullChanges(ctx context.Context, request openapi.PullChangesRequestObject) (openapi.PullChangesResponseObject, error) {
-	page, err := s.Journal.Pull(ctx, UserID(ctx), request.Params.Since)
+	page, err := s.Journal.Pull(ctx, getSession(ctx), request.Params.Since)
 	return pageResponse{page}, err
 }
 
 // PushChanges handles POST /sync.
 func (s *Server) PushChanges(ctx context.Context, request openapi.PushChangesRequestObject) (openapi.PushChangesResponseObject, error) {
-	results, err := s.Journal.Push(ctx, UserID(ctx), *request.Body)
+	results, err := s.Journal.Push(ctx, getSession(ctx), *request.Body)
 	return openapi.PushChanges200JSONResponse{Results: results}, err
 }
 

@@ -82,7 +82,7 @@ func Start(ctx context.Context, options Options) (*App, error) {
 		Pool:           options.Pool,
 		TrustedProxies: options.TrustedProxies,
 		Accounts:       accounts,
-		Journal:        &journal.Service{Pool: options.Pool, Schemas: spec.Components.Schemas, Now: options.Now, OnChange: hub.PublishChange},
+		Journal:        journal.NewService(options.Pool, spec, accounts, options.Now, hub.PublishChange),
 		Realtime:       hub,
 		Photos:         photos,
 		Estimates: &estimate.Service{

@@ -1,12 +1,14 @@
 package journal_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
 
 	"mealjot/server/internal/apitest"
+	"mealjot/server/internal/apperror"
 )
 
 func TestAccountCannotPullAnothersRecords(t *testing.T) {
@@ -64,4 +66,28 @@ func TestWinnerNeverComesFromAnotherAccount(t *testing.T) {
 	results := other.PushMeals(editMeal(meal, "stale", -time.Minute))
 
 	assert.Contains(t, string(results[0].Winner), `"sourceText":"own"`)
+}
+
+func TestRevokedSessionCanNeitherReadNorWrite(t *testing.T) {
+	t.Parallel()
+	server, meal := apitest.NewServer(t), apitest.BuildMeal()
+	owner := server.SignUp()
+	owner.PushMeals(meal)
+	expected := owner.Pull("")
+	revoked := server.LogIn(owner.Account.Email)
+	revoked.Post("/auth/logout", nil)
+	pushMeals := func(meals ...object) apitest.Response {
+		return revoked.Post("/sync", object{"deviceId": "phone", "meals": meals})
+	}
+	for name, response := range map[string]apitest.Response{
+		"pull":            revoked.Get("/sync"),
+		"empty push":      pushMeals(),
+		"new record":      pushMeals(apitest.BuildMeal()),
+		"later edit":      pushMeals(editMeal(meal, "later", time.Second)),
+		"superseded edit": pushMeals(editMeal(meal, "stale", -time.Second)),
+		"invalid record":  pushMeals(meal.Without("items")),
+	} {
+		t.Run(name, func(*testing.T) { response.RequireError(http.StatusUnauthorized, apperror.Unauthorized) })
+	}
+	assert.Equal(t, expected, owner.Pull(""))
 }

@@ -13,34 +13,54 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"mealjot/server/internal/account"
 	"mealjot/server/internal/openapi"
 )
 
-// recordType names a table, the array that carries its records, and their schemas.
-type recordType struct {
-	name            openapi.RecordType
-	schemaName      string
-	tombstoneSchema string
-}
-
-var recordTypes = []recordType{
+// schemaNames lists each record type with its schemas. A type's name is also its table's. A
+// singleton has no tombstone, so its deletedAt is dropped like any unknown field.
+var schemaNames = []struct {
+	recordType        openapi.RecordType
+	record, tombstone string
+}{
 	{openapi.RecordTypeMeals, "Meal", "MealTombstone"},
 	{openapi.RecordTypeFavorites, "Favorite", "FavoriteTombstone"},
 	{openapi.RecordTypeWeights, "WeightEntry", "WeightTombstone"},
-	{openapi.RecordTypeTargets, "Targets", ""},
-	{openapi.RecordTypeProfiles, "Profile", ""},
-	{openapi.RecordTypePreferences, "Preferences", ""},
-	{openapi.RecordTypeConsents, "Consent", ""},
+	{openapi.RecordTypeTargets, "Targets", "Targets"},
+	{openapi.RecordTypeProfiles, "Profile", "Profile"},
+	{openapi.RecordTypePreferences, "Preferences", "Preferences"},
+	{openapi.RecordTypeConsents, "Consent", "Consent"},
+}
+
+type recordType struct {
+	name                    openapi.RecordType
+	format, tombstoneFormat recordFormat
 }
 
 // Service implements pushes and pulls.
 type Service struct {
-	Pool *pgxpool.Pool
-	// Schemas holds the field rules from openapi.yaml.
-	Schemas openapi3.Schemas
-	Now     func() time.Time
-	// OnChange is called after a push has committed.
-	OnChange func(userID uuid.UUID)
+	pool     *pgxpool.Pool
+	accounts *account.Service
+	now      func() time.Time
+	onChange func(userID uuid.UUID)
+
+	recordTypes    []recordType
+	deviceIDSchema *openapi3.Schema
+}
+
+// NewService returns a Service that takes its field rules from spec, and calls onChange after
+// a push has committed.
+func NewService(pool *pgxpool.Pool, spec *openapi3.T, accounts *account.Service, now func() time.Time, onChange func(userID uuid.UUID)) *Service {
+	schemas := spec.Components.Schemas
+	service := &Service{pool: pool, accounts: accounts, now: now, onChange: onChange, deviceIDSchema: schemas["DeviceId"].Value}
+	for _, names := range schemaNames {
+		service.recordTypes = append(service.recordTypes, recordType{
+			name:            names.recordType,
+			format:          newRecordFormat(schemas[names.record]),
+			tombstoneFormat: newRecordFormat(schemas[names.tombstone]),
+		})
+	}
+	return service
 }
 
 // RotateEpoch invalidates every cursor, which makes each phone push and pull all its records.

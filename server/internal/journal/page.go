@@ -15,8 +15,8 @@ const (
 
 // Page is one pull response. It holds the stored JSON of its records and never decodes it.
 type Page struct {
-	// The comma-separated records of each entry of recordTypes.
-	arrays         [][]byte
+	// The comma-separated records of each record type.
+	arrays         map[string][]byte
 	recordCount    int
 	byteCount      int
 	cursor         cursor
@@ -28,12 +28,12 @@ func (p *Page) isFull() bool {
 	return p.recordCount >= maxPageRecordCount || p.byteCount >= maxPageBytes
 }
 
-func (p *Page) addRecord(typeIndex int, data []byte) {
-	array := p.arrays[typeIndex]
+func (p *Page) addRecord(typeName string, data []byte) {
+	array := p.arrays[typeName]
 	if len(array) > 0 {
 		array = append(array, ',')
 	}
-	p.arrays[typeIndex] = append(array, data...)
+	p.arrays[typeName] = append(array, data...)
 	p.recordCount++
 	p.byteCount += len(data)
 }
@@ -42,8 +42,8 @@ func (p *Page) addRecord(typeIndex int, data []byte) {
 func (p *Page) WriteTo(w io.Writer) (int64, error) {
 	parts := net.Buffers{fmt.Appendf(nil, `{"cursor":"%s","hasMore":%t,"remainingCount":%d,"serverTime":"%s"`,
 		p.cursor, p.remainingCount > 0, p.remainingCount, FormatTimestamp(p.serverTime))}
-	for index, recordType := range recordTypes {
-		parts = append(parts, []byte(`,"`+recordType.name+`":[`), p.arrays[index], []byte("]"))
+	for _, names := range schemaNames {
+		parts = append(parts, []byte(`,"`+names.recordType+`":[`), p.arrays[string(names.recordType)], []byte("]"))
 	}
 	parts = append(parts, []byte("}"))
 	return parts.WriteTo(w)

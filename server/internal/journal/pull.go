@@ -3,55 +3,39 @@ package journal
 import (
 	"context"
 	"fmt"
-	"strings"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 
+	"mealjot/server/internal/account"
 	"mealjot/server/internal/apperror"
 )
 
-var pullQuery = buildPullQuery()
+// A page, the leading row without a record, and one record that shows whether more follow.
+var pullQuery = fmt.Sprintf("select * from pull_changes($1, $2) order by record_version limit %d", maxPageRecordCount+2)
 
-// buildPullQuery returns one statement, so that the counter and all tables share a snapshot.
-// A user without changes yields one row whose data is null.
-func buildPullQuery() string {
-	selects := make([]string, len(recordTypes))
-	for index, recordType := range recordTypes {
-		selects[index] = fmt.Sprintf(
-			"(select %d as type_index, version, data from %s where user_id = $1 and version > $2 order by version limit %d)",
-			index, recordType.name, maxPageRecordCount+1)
-	}
-	return fmt.Sprintf(`
-		select (select epoch from sync_epoch), sync_version, coalesce(type_index, 0), coalesce(version, 0), data
-		from users left join (%s order by version limit %d) as changes on true
-		where users.id = $1
-		order by version`, strings.Join(selects, " union all "), maxPageRecordCount+1)
-}
-
-// Pull returns the first page of the records that changed after the cursor since.
-func (s *Service) Pull(ctx context.Context, userID uuid.UUID, since string) (*Page, error) {
+// Pull returns the first page of the records that changed after the cursor since. It takes one
+// database round trip, which also checks that session is active.
+func (s *Service) Pull(ctx context.Context, session account.Session, since string) (*Page, error) {
 	start, err := parseCursor(since)
 	if err != nil {
 		return nil, err
 	}
-	page := &Page{arrays: make([][]byte, len(recordTypes))}
+	page := &Page{arrays: map[string][]byte{}, serverTime: s.now()}
 	var (
-		head            cursor
-		typeIndex       int
-		version         int64
-		data            pgtype.DriverBytes
-		pageVersion     int64
-		isPageTruncated bool
+		head     cursor
+		typeName string
+		version  int64
+		data     pgtype.DriverBytes
+		hasMore  bool
 	)
-	rows, _ := s.Pool.Query(ctx, pullQuery, [16]byte(userID), start.version)
-	tag, err := pgx.ForEachRow(rows, []any{(*[16]byte)(&head.epoch), &head.version, &typeIndex, &version, &data}, func() error {
+	rows, _ := s.pool.Query(ctx, pullQuery, [16]byte(session.ID), start.version)
+	tag, err := pgx.ForEachRow(rows, []any{(*[16]byte)(&head.epoch), &head.version, &typeName, &version, &data}, func() error {
 		if page.isFull() {
-			isPageTruncated = true
+			hasMore = true
 		} else if data != nil {
-			page.addRecord(typeIndex, data)
-			pageVersion = version
+			page.addRecord(typeName, data)
+			page.cursor.version = version
 		}
 		return nil
 	})
@@ -59,14 +43,15 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, since string) (*Pa
 		return nil, fmt.Errorf("read changes: %w", err)
 	}
 	if tag.RowsAffected() == 0 {
-		return nil, errUserMissing
+		return nil, s.accounts.ExplainEndedSession(ctx, session)
 	}
 	if since != "" && (start.epoch != head.epoch || start.version > head.version) {
 		return nil, apperror.New(apperror.ResyncRequired, "since predates a restore; push and pull every record", "since")
 	}
-	page.cursor, page.serverTime = head, s.Now()
-	if isPageTruncated {
-		page.cursor.version, page.remainingCount = pageVersion, head.version-pageVersion
+	page.cursor.epoch = head.epoch
+	if !hasMore {
+		page.cursor.version = head.version
 	}
+	page.remainingCount = head.version - page.cursor.version
 	return page, nil
 }

@@ -5,8 +5,7 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
-
+	"mealjot/server/internal/account"
 	"mealjot/server/internal/apperror"
 	"mealjot/server/internal/openapi"
 )
@@ -25,34 +24,42 @@ type candidateGroup struct {
 	candidates []candidate
 }
 
-// Push stores each valid record of request that is later than the stored one. It takes one
-// database round trip, and a second if any record was not later.
-func (s *Service) Push(ctx context.Context, userID uuid.UUID, request openapi.PushRequest) ([]openapi.PushResult, error) {
+// Push stores each valid record of request that is later than the stored one. The number of
+// database round trips does not depend on the number of records: one if all are written, which
+// also checks that session is active, and at most three otherwise.
+func (s *Service) Push(ctx context.Context, session account.Session, request openapi.PushRequest) ([]openapi.PushResult, error) {
 	deviceID, _ := request["deviceId"].(string)
-	if err := s.Schemas["DeviceId"].Value.VisitJSON(deviceID); err != nil {
+	if err := s.deviceIDSchema.VisitJSON(deviceID); err != nil {
 		return nil, apperror.New(apperror.InvalidRequest, "deviceId is missing or malformed", "deviceId")
 	}
-	recordCount, err := countRecords(request)
+	recordCount, err := s.countRecords(request)
 	if err != nil {
 		return nil, err
 	}
 	results := make([]openapi.PushResult, recordCount)
 	groups := s.parseRecords(request, results)
-	if len(groups) == 0 {
-		return results, nil
-	}
-	// Also on failure: a commit whose acknowledgement was lost must still reach other phones.
-	defer s.OnChange(userID)
-	written, err := s.writeRecords(ctx, userID, deviceID, groups)
+	written, err := s.writeRecords(ctx, session, deviceID, groups)
 	if err != nil {
+		// The commit may have succeeded without its acknowledgement arriving.
+		s.onChange(session.UserID)
 		return nil, err
 	}
-	return results, s.resolveConflicts(ctx, userID, acceptStored(groups, written))
+	// Only a written record proves that the session is active.
+	if len(written) == 0 {
+		if err := s.accounts.CheckSession(ctx, session); err != nil {
+			return nil, err
+		}
+	}
+	// A retry is announced too, since the instance that stored it may have crashed before it could.
+	if len(groups) > 0 {
+		s.onChange(session.UserID)
+	}
+	return results, s.resolveConflicts(ctx, session, acceptStored(groups, written))
 }
 
-func countRecords(request openapi.PushRequest) (int, error) {
+func (s *Service) countRecords(request openapi.PushRequest) (int, error) {
 	recordCount := 0
-	for _, recordType := range recordTypes {
+	for _, recordType := range s.recordTypes {
 		name := string(recordType.name)
 		values, isArray := request[name].([]any)
 		if !isArray && request[name] != nil {
@@ -70,8 +77,8 @@ func countRecords(request openapi.PushRequest) (int, error) {
 // parseRecords fills one result for each record of request, and returns the valid records.
 func (s *Service) parseRecords(request openapi.PushRequest, results []openapi.PushResult) []candidateGroup {
 	var groups []candidateGroup
-	resultIndex := 0
-	for _, recordType := range recordTypes {
+	resultIndex, now := 0, s.now()
+	for _, recordType := range s.recordTypes {
 		values, _ := request[string(recordType.name)].([]any)
 		group := candidateGroup{table: recordType.name}
 		for _, value := range values {
@@ -80,7 +87,7 @@ func (s *Service) parseRecords(request openapi.PushRequest, results []openapi.Pu
 			fields, _ := value.(map[string]any)
 			result.Type = recordType.name
 			result.ID, _ = fields["id"].(string)
-			if parsed, rejection := s.parseRecord(recordType, value); rejection != nil {
+			if parsed, rejection := parseRecord(recordType, value, now); rejection != nil {
 				result.Status, result.Error = openapi.PushResultStatusRejected, rejection.Body()
 			} else {
 				group.candidates = append(group.candidates, candidate{record: parsed, result: result})
@@ -95,11 +102,11 @@ func (s *Service) parseRecords(request openapi.PushRequest, results []openapi.Pu
 
 // resolveConflicts answers the candidates that were not written. One that equals the stored
 // record is a retry, and so is accepted.
-func (s *Service) resolveConflicts(ctx context.Context, userID uuid.UUID, groups []candidateGroup) error {
+func (s *Service) resolveConflicts(ctx context.Context, session account.Session, groups []candidateGroup) error {
 	if len(groups) == 0 {
 		return nil
 	}
-	stored, err := s.readRecords(ctx, userID, groups)
+	stored, err := s.readRecords(ctx, session, groups)
 	if err != nil {
 		return err
 	}
@@ -107,7 +114,8 @@ func (s *Service) resolveConflicts(ctx context.Context, userID uuid.UUID, groups
 		for _, candidate := range group.candidates {
 			winner, exists := stored[recordKey{group.table, candidate.id}]
 			if !exists {
-				return errUserMissing
+				// The session ended during the push.
+				return s.accounts.ExplainEndedSession(ctx, session)
 			}
 			candidate.result.Status, candidate.result.Winner = openapi.PushResultStatusSuperseded, winner
 		}
