@@ -31,6 +31,11 @@ func Ensure(ctx context.Context, databaseURL string) error {
 		return fmt.Errorf("PostgreSQL refused the connection (%s); run `createuser --createdb %s` as its administrator, or set DATABASE_URL",
 			pgError.Message, config.User)
 	}
+	return Create(ctx, databaseURL)
+}
+
+// Create creates the database of databaseURL, and fails if it exists.
+func Create(ctx context.Context, databaseURL string) error {
 	return runOnDatabase(ctx, databaseURL, "create database %s")
 }
 
