@@ -1,12 +1,17 @@
 import type { ApiSchemas } from '../src/api/apiTypes';
+import { buildMeal, buildMealItem } from '../src/testing/recordBuilders';
 import { openApp } from './support/openApp';
 import {
   buildWeightRecord,
   COMPLETE_PROFILE,
+  getPastDate,
   openSettingsRow,
 } from './support/progressData';
 import { expect, getButton, openTab, test } from './support/test';
 import { createTestUser, type TestUser } from './support/testUser';
+
+/** The light theme's `ringEnd`, as the browser serializes it. */
+const BAR_COLOR = 'rgb(22, 163, 74)';
 
 async function pullRecords(user: TestUser) {
   return (await user.api.get<ApiSchemas['PullResponse']>('/sync')).data;
@@ -124,6 +129,30 @@ test('a calorie bar opens its day on the second tap', async ({ page }) => {
     'true',
   );
   await expect(page.getByRole('radio', { name: date, checked: true })).toBeVisible();
+});
+
+test('a bar at the target is centered on its day and ends at the target line', async ({
+  page,
+}) => {
+  const user = await createTestUser({
+    meals: [
+      buildMeal({ localDate: getPastDate(0), items: [buildMealItem({ kcal: 2000 })] }),
+    ],
+    targets: [{ kcal: 2000, source: 'manual' }],
+  });
+  await openApp(page, user);
+
+  await openTab(page, 'Trends');
+
+  const chart = page.getByRole('group', { name: /^Calories by day/ });
+  const bar = await chart
+    .locator(`[style*="background-color: ${BAR_COLOR}"]`)
+    .first()
+    .boundingBox();
+  const column = await getButton(page, /, 2,000 kcal$/).boundingBox();
+  const targetLine = await chart.locator('svg').last().boundingBox();
+  expect(bar!.x + bar!.width / 2).toBeCloseTo(column!.x + column!.width / 2, 0);
+  expect(bar!.y).toBeCloseTo(targetLine!.y, 0);
 });
 
 test.describe('in German', () => {

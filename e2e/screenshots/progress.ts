@@ -14,7 +14,7 @@ const getField = (page: Page, name: string) => page.getByRole('textbox', { name 
 
 async function openTrends(page: Page) {
   await openTab(page, 'Trends');
-  await expect(page.getByRole('heading', { name: 'Trends' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Trends', exact: true })).toBeVisible();
 }
 
 test('onboarding', async ({ page }) => {
@@ -115,7 +115,8 @@ test('1,000 weights', async ({ page }) => {
       78 + daysAgo / 90 + 2 * Math.sin(daysAgo / 60) + 0.8 * Math.sin(daysAgo ** 2),
     ),
   );
-  const user = await createTestUser({ weights: weights.slice(0, 500) });
+  const user = await createTestUser();
+  await pushRecords(user.api, { weights: weights.slice(0, 500) });
   await pushRecords(user.api, { weights: weights.slice(500) });
   await openApp(page, user);
   await openSettingsRow(page, 'Weight');

@@ -1,6 +1,7 @@
 export const targetsStrings = {
   title: 'Daily targets',
   kcalCaption: 'kcal a day',
+  optional: 'Optional',
   fields: {
     kcal: 'Calories (kcal)',
     proteinG: 'Protein (g)',
@@ -34,7 +35,7 @@ export const targetsStrings = {
     title: 'How we got there',
     resting: 'Energy at rest',
     restingDetail: (age: number, height: string, weight: string) =>
-      `Mifflin-St Jeor formula for age ${age}, ${height} and ${weight}`,
+      `Age ${age}, ${height} and ${weight}, by the Mifflin-St Jeor formula`,
     heightCm: (cm: string) => `${cm} cm`,
     heightImperial: (feet: number, inches: string) => `${feet} ft ${inches} in`,
     activity: 'Activity',

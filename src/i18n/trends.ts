@@ -20,6 +20,7 @@ export const trendsStrings = {
     more: (kcal: string) => `${kcal} more than the week before`,
     less: (kcal: string) => `${kcal} less than the week before`,
     same: 'Same as the week before',
+    unfinished: (change: string) => `${change}, so far`,
     nothingLogged: 'Nothing logged',
     openDay: 'Open day',
     describeChart: (average: string, target: string | undefined) =>

@@ -13,8 +13,7 @@ import { ChartLabel } from './ChartLabel';
 import { useLayoutWidth } from './useLayoutWidth';
 
 const PLOT_HEIGHT = 112;
-/** BarChart leaves this much space above a bar of `maxValue`. */
-const PLOT_TOP_PADDING = 10;
+const PLOT_TOP_PADDING = 6;
 const MIN_BAR_HEIGHT = 4;
 const BAR_WIDTH_SHARE = 0.6;
 const LEGEND_LINE_WIDTH = 20;
@@ -59,6 +58,7 @@ export function CalorieBars({
   const { width, onLayout } = useLayoutWidth();
   const columnWidth = width / days.length;
   const barWidth = columnWidth * BAR_WIDTH_SHARE;
+  const barGap = columnWidth - barWidth;
   const maxKcal = Math.max(
     1,
     targetKcal ?? 0,
@@ -87,23 +87,27 @@ export function CalorieBars({
       <View>
         {width > 0 && (
           <View aria-hidden style={styles.plot}>
-            <BarChart
-              data={bars}
-              maxValue={maxKcal}
-              width={width}
-              height={PLOT_HEIGHT}
-              barWidth={barWidth}
-              spacing={columnWidth - barWidth}
-              initialSpacing={(columnWidth - barWidth) / 2}
-              endSpacing={0}
-              barBorderRadius={spacing.sm}
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              xAxisThickness={0}
-              hideAxesAndRules
-              disablePress
-              disableScroll
-            />
+            {/* A margin centers the bars, because BarChart applies `initialSpacing` twice. */}
+            <View style={{ marginLeft: barGap / 2 }}>
+              <BarChart
+                data={bars}
+                maxValue={maxKcal}
+                width={width}
+                height={PLOT_HEIGHT}
+                barWidth={barWidth}
+                spacing={barGap}
+                initialSpacing={0}
+                yAxisExtraHeight={PLOT_TOP_PADDING}
+                endSpacing={0}
+                barBorderRadius={spacing.sm}
+                yAxisLabelWidth={0}
+                yAxisThickness={0}
+                xAxisThickness={0}
+                hideAxesAndRules
+                disablePress
+                disableScroll
+              />
+            </View>
             {targetKcal !== undefined && (
               <View style={[styles.targetLine, { top: targetY }]}>
                 <DashedLine width={width} />

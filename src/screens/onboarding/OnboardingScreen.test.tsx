@@ -1,9 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { readRecords } from '../../testing/readRecords';
 import { renderApp } from '../../testing/renderApp';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderMeasurementsStep() {
   const app = await renderApp({
@@ -68,10 +71,13 @@ test('switching units converts the typed weight', async () => {
   expect(screen.getByLabelText('Weight (lb)')).toHaveDisplayValue('132.3');
 });
 
-test('Back returns to the previous answer', async () => {
-  const { user } = await renderMeasurementsStep();
+test('the Android back button returns to the previous answer', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderMeasurementsStep();
+  const [, handleBack] = addListener.mock.lastCall!;
 
-  await user.press(getButton('Back'));
+  await act(async () => handleBack({} as never));
 
   expect(screen.getByRole('radio', { name: 'Female' })).toBeChecked();
 });

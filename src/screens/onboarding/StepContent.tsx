@@ -1,12 +1,11 @@
 import { NutritionSummary } from '../../components/nutrition/NutritionSummary';
-import { MenuGroup } from '../../components/ui/MenuGroup';
-import { MenuRow } from '../../components/ui/MenuRow';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { UNIT_SYSTEMS } from '../../domain/records';
 import { strings } from '../../i18n';
 import { MeasurementFields } from '../profile/MeasurementFields';
 import { ChoiceList, PregnancyField } from '../profile/ProfileFields';
 import { SuggestionBreakdown } from '../targets/SuggestionBreakdown';
+import { MedicalNotice } from './MedicalNotice';
 import type { Onboarding } from './useOnboarding';
 
 const text = strings.onboarding;
@@ -34,13 +33,7 @@ export function StepContent({ onboarding }: { onboarding: Onboarding }) {
     case 'pregnancy':
       return <PregnancyField control={control} />;
     case 'notice':
-      return (
-        <MenuGroup>
-          <MenuRow icon="analytics" iconColor="carbs" {...text.notice.estimates} />
-          <MenuRow icon="create" {...text.notice.review} />
-          <MenuRow icon="medkit" iconColor="protein" {...text.notice.doctor} />
-        </MenuGroup>
-      );
+      return <MedicalNotice />;
     case 'targets':
       return (
         suggestion && (

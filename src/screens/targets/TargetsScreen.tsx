@@ -87,6 +87,7 @@ export function TargetsScreen({ navigation }: ScreenProps<'Targets'>) {
       control,
       name,
       label: strings.targets.fields[name],
+      placeholder: strings.targets.optional,
       keyboardType: 'number-pad',
     }) as const;
 

@@ -49,8 +49,11 @@ export function CaloriesCard({
 
   function describeChange(previousKcal: number): string {
     const change = Math.round(averageKcal) - Math.round(previousKcal);
-    if (change === 0) return text.same;
-    return (change > 0 ? text.more : text.less)(formatKcal(Math.abs(change)));
+    const describeAmount = change > 0 ? text.more : text.less;
+    const description =
+      change === 0 ? text.same : describeAmount(formatKcal(Math.abs(change)));
+    const isCurrentWeek = week.days.some((day) => day.date === currentDate);
+    return isCurrentWeek ? text.unfinished(description) : description;
   }
 
   return (

@@ -14,7 +14,9 @@ function buildDayMeal(daysAgo: number, kcal: number) {
 test('compares the average with the week before', async () => {
   await renderApp({ route, meals: [buildDayMeal(0, 1800), buildDayMeal(7, 2000)] });
 
-  expect(screen.getByText('200 kcal less than the week before')).toBeOnTheScreen();
+  expect(
+    screen.getByText('200 kcal less than the week before, so far'),
+  ).toBeOnTheScreen();
 });
 
 test('shows the weight chart when no meals are logged', async () => {
