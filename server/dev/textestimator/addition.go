@@ -2,7 +2,6 @@ package textestimator
 
 import (
 	"slices"
-	"strings"
 
 	"mealjot/server/internal/catalog"
 )
@@ -15,6 +14,9 @@ var (
 	genericTerms = newTermSet("vegetables meat sauce broth")
 	// replaceableNouns name ingredients whose kinds differ enough to swap: "latte with whole milk".
 	replaceableNouns = newTermSet("milk dressing")
+	// mixInTerms name what is baked into the foods of mixedTerms: "brownie with walnuts".
+	mixInTerms = newTermSet("nuts almonds walnuts pecans peanuts hazelnuts raisins chips frosting icing")
+	mixedTerms = newTermSet("bar cookie brownie muffin cake cupcake doughnut")
 	// friedTerms mark foods whose nutrients include their cooking fat.
 	friedTerms = newTermSet("fried scrambled omelette")
 )
@@ -44,7 +46,7 @@ func (b *mealBuilder) addAddition(match foodMatch, current *phrase) {
 	default:
 		portion = b.fitAddition(match.mention, portion)
 	}
-	if added := b.addEntry(match.food, portion); len(match.modifiers) > 0 {
+	if added := b.addEntry(match.food, portion); len(match.modifiers) > 0 || match.hasUnknownWord {
 		added.name = joinWords(current.words)
 	}
 }
@@ -62,8 +64,20 @@ func (b *mealBuilder) isImplied(addition mention) bool {
 	}
 	// The weight of a dish covers its toppings: "200 g of pizza with ham".
 	isInWeight := base.amount.measureUnit != "" && !sideTerms[head] && base.named.getHeadTerm() != "salad"
+	if isMeat(addition.food) && base.hasUnnamedMeat() || mixInTerms[head] && mixedTerms[base.named.getHeadTerm()] {
+		return true
+	}
 	isInWater := b.relation == joinerOn && head == "water" && len(addition.words) == 1
 	return isInWater || b.isWrapper(head) || isComposite(base.food) && (isInWeight || genericTerms[head] && len(addition.words) == 1)
+}
+
+// hasUnnamedMeat reports whether the recipe assumes a meat, which one named in the text replaces:
+// "pad thai with beef".
+func (b *baseFood) hasUnnamedMeat() bool {
+	namedTerms := collectTerms(b.named.words)
+	return slices.ContainsFunc(b.food.Recipe, func(ingredient catalog.Ingredient) bool {
+		return isMeat(ingredient.Food) && ingredient.Grams >= 50 && !slices.Contains(namedTerms, findNoun(ingredient.Food))
+	})
 }
 
 // fitAddition adapts the usual portion of an addition to the base.
@@ -78,7 +92,7 @@ func (b *mealBuilder) fitAddition(addition mention, usual catalog.Portion) catal
 		return scalePortion(usual, 2)
 	case isCookingFat(addition.food) && usual.Unit == "tbsp" && baseHead != "salad":
 		return scalePortion(usual, 0.5)
-	case (carrierTerms[baseHead] || toppedTerms[baseHead]) && !sideTerms[head] && addition.food.Recipe == nil:
+	case (carrierTerms[baseHead] || toppedTerms[baseHead]) && !sideTerms[head] && (addition.food.Recipe == nil || head == "chili"):
 		return limitTopping(addition.food, usual)
 	default:
 		return usual
@@ -125,29 +139,4 @@ func searchRecipe(recipe []catalog.Ingredient, noun string) *catalog.Ingredient 
 		}
 	}
 	return nil
-}
-
-// findNoun returns what a food is: "rice" for "White rice, cooked" and "chicken" for "Chicken thigh".
-func findNoun(food *catalog.Food) string {
-	name, _, _ := strings.Cut(food.Name, ",")
-	terms := catalog.ExtractTerms(name)
-	if len(terms) > 1 && cutTerms[terms[len(terms)-1]] {
-		return terms[len(terms)-2]
-	}
-	return terms[len(terms)-1]
-}
-
-var cutTerms = newTermSet("breast thigh leg")
-
-// isComposite reports whether a food is a dish of several ingredients.
-func isComposite(food *catalog.Food) bool {
-	return food.Recipe != nil || isInBread(food) || findNoun(food) == "pizza" || findNoun(food) == "soup"
-}
-
-func isInBread(food *catalog.Food) bool {
-	return hasAnyUnit(food, "sandwich", "burger", "sub", "wrap", "taco", "burrito", "quesadilla", "hot dog")
-}
-
-func isCookingFat(food *catalog.Food) bool {
-	return food.Per100g.FatG > 78
 }

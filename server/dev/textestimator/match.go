@@ -18,6 +18,8 @@ type foodMatch struct {
 	mention
 	// modifiers are the other foods in the phrase, such as "avocado" in "avocado turkey wrap".
 	modifiers []mention
+	// hasUnknownWord is set when the food accounts for only part of the phrase.
+	hasUnknownWord bool
 }
 
 func (m mention) getHeadTerm() string {
@@ -65,9 +67,12 @@ func matchFood(foods *catalog.Catalog, words []token) (foodMatch, bool) {
 	if len(details) == 0 || len(match.modifiers) > 0 && carrierTerms[head.getHeadTerm()] {
 		return match, true
 	}
-	if refined, isFound := refineFood(foods, head, details); isFound {
+	// A participle such as "creamed" would select an arbitrary row.
+	isRefinable := slices.ContainsFunc(details, func(word token) bool { return isQualifierWord(word.word) || isPossibleNoun(word) })
+	if refined, isFound := refineFood(foods, head, details); isFound && isRefinable {
 		return foodMatch{mention: mention{refined, head.words}}, true
 	}
+	match.hasUnknownWord = slices.ContainsFunc(details, isPossibleNoun)
 	match.food = applyPreparation(head.food, details)
 	return match, true
 }

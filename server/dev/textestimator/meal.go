@@ -52,6 +52,10 @@ func (b *mealBuilder) addPhrase(current *phrase) {
 	}
 	match, isMatched := matchFood(b.foods, current.words)
 	switch {
+	case b.relation == joinerWithout && b.base == nil && len(match.modifiers) > 0:
+		// Nothing precedes the exclusion, so it qualifies its own food: "no sugar iced tea".
+		b.addBase(foodMatch{mention: match.mention}, current)
+		b.omitIngredient(match.modifiers[0])
 	case b.relation == joinerWithout:
 		if isMatched && b.base != nil {
 			b.omitIngredient(match.mention)
@@ -106,6 +110,10 @@ func (b *mealBuilder) addBase(match foodMatch, current *phrase) {
 	if containsWord(match.words, token{word: "with"}) {
 		// "Pasta with tomato sauce" is one name, but "and ham" continues its "with".
 		b.relation = joinerWith
+	}
+
+	if match.hasUnknownWord && len(match.modifiers) == 0 {
+		added.name = joinWords(current.words)
 	}
 
 	head := match.getHeadTerm()

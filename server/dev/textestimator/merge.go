@@ -119,10 +119,13 @@ func mergeSharedHeads(foods *catalog.Catalog, phrases []*phrase) []*phrase {
 		_, isKnownName := foods.LookUp(terms)
 		head := terms[len(terms)-1]
 		isShared := len(terms) > 1 && (alwaysSharedTerms[head] || sometimesSharedTerms[head] && !isKnownName)
-		for isShared && len(merged) > 0 && current.joiner == joinerList && !current.isStated() && isFilling(foods, merged[len(merged)-1]) {
+		for isShared && len(merged) > 0 && current.joiner == joinerList && !current.hasLeadingAmount() && isFilling(foods, merged[len(merged)-1]) {
 			previous := merged[len(merged)-1]
 			merged = merged[:len(merged)-1]
-			current.joiner, current.quantity, current.words = previous.joiner, previous.quantity, slices.Concat(previous.words, current.words)
+			current.joiner, current.words = previous.joiner, slices.Concat(previous.words, current.words)
+			if !current.isMeasureTrailing {
+				current.quantity = previous.quantity
+			}
 		}
 		merged = append(merged, current)
 	}
@@ -133,5 +136,5 @@ func isFilling(foods *catalog.Catalog, candidate *phrase) bool {
 	terms := collectTerms(candidate.words)
 	mentions := findMentions(foods, candidate.words)
 	isCountedItself := candidate.count > 1 && isPlural(candidate.words[len(candidate.words)-1].word)
-	return len(mentions) == 1 && mentions[0].food.Recipe == nil && !neverFillingTerms[terms[len(terms)-1]] && !isCountedItself
+	return len(mentions) == 1 && mentions[0].food.Recipe == nil && !neverFillingTerms[terms[len(terms)-1]] && !isCountedItself && !candidate.isMeasureTrailing
 }

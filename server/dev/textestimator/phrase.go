@@ -24,6 +24,10 @@ func (q quantity) isStated() bool {
 	return q.hasCount || q.unit != "" || q.measureUnit != ""
 }
 
+func (q quantity) hasLeadingAmount() bool {
+	return q.hasCount || q.unit != "" || q.measureUnit != "" && !q.isMeasureTrailing
+}
+
 // phrase is the text between two joiners: at most one food and its quantity.
 type phrase struct {
 	joiner joiner
@@ -63,8 +67,8 @@ func readPhrases(tokens []token) []*phrase {
 func (r *phraseReader) startPhrase(relation joiner) {
 	r.isSkippingSource = false
 	if r.current != nil && len(r.current.words) == 0 && !r.current.isStated() {
-		// Of adjacent joiners the more specific one holds: ", with" and "with no".
-		if r.current.joiner == joinerList || relation != joinerList && r.current.joiner != joinerWithout || relation == joinerBreak {
+		// A comma or "and" keeps the joiner before it, but ends an exclusion that named no food.
+		if relation != joinerList || r.current.joiner == joinerWithout {
 			r.current.joiner = relation
 		}
 		return

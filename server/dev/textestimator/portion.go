@@ -9,7 +9,8 @@ import (
 )
 
 var (
-	sizeFactors = map[string]float64{"mini": 0.4, "small": 0.7, "large": 1.35}
+	sizeFactors  = map[string]float64{"mini": 0.4, "small": 0.7, "large": 1.35}
+	packageUnits = catalog.NewWordSet("bag packet box container")
 	// bulkUnits measure an amount of food rather than count its pieces.
 	bulkUnits = catalog.NewWordSet("g oz lb cup tbsp tsp handful splash drizzle pinch dollop knob")
 )
@@ -30,7 +31,9 @@ func choosePortion(named mention, amount quantity) catalog.Portion {
 	if grams, isListed := named.food.FindUnitGrams(amount.size); isListed && amount.unit == "" {
 		return catalog.Portion{Amount: cmp.Or(amount.count, 1), Unit: amount.size, Grams: grams * cmp.Or(amount.count, 1)}
 	}
-	if factor, isScaled := sizeFactors[amount.size]; isScaled {
+	// The listed bag or can is the small one.
+	isSmallPackage := amount.size == "small" && packageUnits[portion.Unit]
+	if factor, isScaled := sizeFactors[amount.size]; isScaled && !isSmallPackage {
 		portion.Grams *= factor
 		switch {
 		case sizeWords[portion.Unit] != "":

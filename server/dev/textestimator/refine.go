@@ -21,8 +21,10 @@ func refineFood(foods *catalog.Catalog, head mention, details []token) (*catalog
 		return row, true
 	}
 	// A much richer row is a dry mix or a concentrate, which is right only if the phrase says so.
-	return row, hasStateWord(details)
+	return row, slices.ContainsFunc(details, func(word token) bool { return concentratedWords[word.word] })
 }
+
+var concentratedWords = catalog.NewWordSet("raw dry dried uncooked powder powdered dehydrated candied concentrate condensed flour")
 
 // tableSynonyms give USDA's word for a state.
 var tableSynonyms = map[string]string{
@@ -57,11 +59,13 @@ func hasStateWord(words []token) bool {
 
 var (
 	// What a preparation adds per 100 g when the table has no row for it.
-	fryingFat = catalog.Nutrients{Kcal: 54, FatG: 6}
-	breading  = catalog.Nutrients{Kcal: 105, CarbsG: 10, FatG: 7}
+	fryingFat  = catalog.Nutrients{Kcal: 54, FatG: 6}
+	sweetening = catalog.Nutrients{Kcal: 24, CarbsG: 6}
+	breading   = catalog.Nutrients{Kcal: 105, CarbsG: 10, FatG: 7}
 
 	preparationNutrients = map[string]catalog.Nutrients{
 		"fried": fryingFat, "sauteed": fryingFat, "buttered": fryingFat, "breaded": breading, "battered": breading,
+		"sweetened": sweetening,
 	}
 	sugarFreeWords = catalog.NewWordSet("diet zero sugarless")
 )

@@ -47,6 +47,8 @@ var (
 		{regexp.MustCompile(`(?i)\bon (whole[ -]?(wheat|grain|meal)|wheat|white|brown|multi-?grain)($|[,.]| with\b| and\b)`), "on $1 bread$3"},
 		{regexp.MustCompile(`(?i)\b(fun|bite|snack)[ -]sized?\b`), "mini"},
 		{regexp.MustCompile(`(?i)[ -]based\b`), ""},
+		{regexp.MustCompile(`(?i)\b(packed )?in (light |heavy |own |their own )?(syrup|juice|brine)\b`), " "},
+		{regexp.MustCompile(`(?i)\b(skin|peel|fat|crust) (not )?(eaten|removed)\b`), " "},
 		{regexp.MustCompile(`×`), " x "},
 		{regexp.MustCompile(`\b(\d+)[-–](\d+)( ?\pL)`), "$1 or $2$3"},
 	}

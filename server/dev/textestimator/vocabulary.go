@@ -6,7 +6,7 @@ import (
 	"mealjot/server/internal/catalog"
 )
 
-// The sets in this file hold folded words as typed, unless their name ends in "Terms".
+// The sets in this file hold folded words as typed. Elsewhere, a set named "…Terms" holds catalog terms.
 
 // joiner is the relation between a phrase and the one before it.
 type joiner int
@@ -109,7 +109,7 @@ var fillerWords = catalog.NewWordSet(`
 	mix assorted type kind style brand etc hydrated hydration energized energy boost flavor flavour taste sweetness
 	workout gym pre post x rich pairing combined refresh refreshed quench thirst craving satisfy additional
 	additionally specifically lightly freshly perfectly fully finely thinly extra lot beverage level
-	appetizer recipe shared share ns nfs specified unspecified varieties various quantity either any`)
+	didnt dont wasnt takeout takeaway devoured appetizer recipe shared share ns nfs specified unspecified varieties various quantity either any`)
 
 // descriptorWords describe a preparation that does not change which food it is.
 var descriptorWords = catalog.NewWordSet(`
@@ -118,7 +118,8 @@ var descriptorWords = catalog.NewWordSet(`
 	seasoned salted unsalted spicy hot cold iced crispy creamy tender sweet green natural boneless skinless seedless
 	skin peel bone bones flesh crust coating shell drained enriched fortified bottled brewed commercial store
 	restaurant fast homestyle traditional original ready cut pan oven air marinated smashed pitted flavored fat
-	condiments toppings topping filling coated flavoured refined trimmed vitamin vitamins calcium caffeine decaffeinated`)
+	condiments toppings topping filling coated flavoured refined trimmed
+	chinese indian thai mexican italian japanese korean mediterranean asian vitamin vitamins calcium caffeine decaffeinated`)
 
 // stateWords change a food's nutrients so much that a USDA row may differ widely from the everyday food.
 var stateWords = catalog.NewWordSet(`raw dry dried uncooked powder powdered dehydrated diet light low free reduced

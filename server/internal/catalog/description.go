@@ -16,7 +16,7 @@ var (
 	categoryHeads = []string{
 		"alcoholic beverage", "alcoholic beverages", "beverage", "beverages", "candies", "cereals",
 		"cereals ready-to-eat", "crustaceans", "desserts", "fast food", "fast foods", "fish",
-		"frozen novelties", "game meat", "leavening agents", "melons", "mollusks", "nuts", "restaurant",
+		"frozen novelties", "game meat", "leavening agents", "melons", "mollusks", "nuts",
 		"seeds", "side dishes", "snack", "snacks", "spices", "usda commodity",
 	}
 	// invertedHeads read better after their first qualifier: "Cheese, brick" is "Brick cheese".
@@ -36,6 +36,10 @@ var (
 // category label. The first segment names the food.
 func splitDescription(description string) []string {
 	segments := strings.Split(description, ",")
+	// The second segment of a restaurant row is the cuisine.
+	if len(segments) > 2 && segments[0] == "Restaurant" {
+		return segments[2:]
+	}
 	if len(segments) > 1 && slices.Contains(categoryHeads, strings.ToLower(segments[0])) {
 		return segments[1:]
 	}

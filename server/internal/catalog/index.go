@@ -128,7 +128,7 @@ func (i *index) findCompletions(prefix string) []string {
 // typos away from a long one that has no closer term.
 func (i *index) findCorrections(term string) []string {
 	const minOneTypoLength, minTwoTypoLength = 3, 8
-	if _, isIndexed := i.postings[term]; isIndexed || len(term) < minOneTypoLength {
+	if len(term) < minOneTypoLength || i.isKnownTerm(term) {
 		return nil
 	}
 	// A short term that starts a known one is unfinished rather than misspelled.
@@ -140,6 +140,14 @@ func (i *index) findCorrections(term string) []string {
 		return i.findNearTerms(term, 2)
 	}
 	return corrections
+}
+
+// isKnownTerm ignores brand names, which often misspell a food on purpose.
+func (i *index) isKnownTerm(term string) bool {
+	return slices.ContainsFunc(i.postings[term], func(found posting) bool {
+		row := i.documents[found.documentIndex].row
+		return row == nil || row.kind != "brand"
+	})
 }
 
 func (i *index) findNearTerms(term string, editCount int) []string {

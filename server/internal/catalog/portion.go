@@ -19,7 +19,7 @@ type Portion struct {
 
 var (
 	portionPattern = regexp.MustCompile(`^(?:([\d.]+) )?(.+?)(?: ([\d.]+))?$`)
-	fractionGlyphs = map[int]string{25: "¼", 33: "⅓", 50: "½", 66: "⅔", 67: "⅔", 75: "¾"}
+	fractionGlyphs = map[float64]string{25: "¼", 33: "⅓", 50: "½", 66: "⅔", 67: "⅔", 75: "¾"}
 	// invariantUnits have no plural form.
 	invariantUnits = NewWordSet("g kg ml l cl dl oz lb tbsp tsp small medium large mini whole personal shrimp")
 	unitPrefixes   = NewWordSet("mini small large hot corn")
@@ -40,15 +40,15 @@ func (p Portion) String() string {
 }
 
 func formatAmount(amount float64) string {
-	hundredths := int(math.Round(amount * 100))
-	glyph, hasGlyph := fractionGlyphs[hundredths%100]
+	hundredths := math.Round(amount * 100)
+	glyph, hasGlyph := fractionGlyphs[math.Mod(hundredths, 100)]
 	switch {
 	case !hasGlyph || amount > 10:
-		return strconv.FormatFloat(float64(hundredths)/100, 'f', -1, 64)
+		return strconv.FormatFloat(hundredths/100, 'f', -1, 64)
 	case amount < 1:
 		return glyph
 	default:
-		return strconv.Itoa(hundredths/100) + glyph
+		return strconv.Itoa(int(amount)) + glyph
 	}
 }
 

@@ -19,6 +19,9 @@ const (
 	qualifierFactor = 0.15
 	// lastTermFactor favors the noun when no document has every term: "mango cake" is a cake.
 	lastTermFactor = 1.1
+	// frequentTermFactor favors the rarer term in the same situation: "chicken balti" is a balti.
+	frequentTermFactor      = 0.9
+	minFrequentPostingCount = 400
 
 	unmatchedHeadTermPenalty = 12
 	unmatchedTermPenalty     = 1
@@ -83,7 +86,8 @@ func (c *Catalog) CorrectTerm(term string) []string {
 	if _, isIndexed := c.index.postings[term]; isIndexed {
 		return []string{term}
 	}
-	for _, correction := range c.index.findCorrections(term) {
+	// A sentence has words other than foods, so only a near miss counts: "studying" is not "stuffing".
+	for _, correction := range c.index.findNearTerms(term, 1) {
 		if c.index.everydayTerms[correction] && correction[0] == term[0] {
 			return []string{correction}
 		}
@@ -117,7 +121,7 @@ func (i *index) collectMatches(terms []string, isFuzzy bool) []match {
 	matchNumbers := make([]uint16, len(i.documents))
 	isCounted := make([]bool, len(i.documents))
 	for queryIndex, term := range terms {
-		factor := calculateTermFactor(terms, queryIndex)
+		factor := i.calculateTermFactor(terms, queryIndex)
 		clear(isCounted)
 		addMatches := func(indexedTerms []string, weight float32) {
 			for _, indexedTerm := range indexedTerms {
@@ -145,12 +149,14 @@ func (i *index) collectMatches(terms []string, isFuzzy bool) []match {
 	return matches
 }
 
-func calculateTermFactor(terms []string, index int) float32 {
+func (i *index) calculateTermFactor(terms []string, index int) float32 {
 	switch {
 	case len(terms) == 1:
 		return 1
 	case qualifierTerms[terms[index]]:
 		return qualifierFactor
+	case len(i.postings[terms[index]]) > minFrequentPostingCount:
+		return frequentTermFactor
 	case index == len(terms)-1:
 		return lastTermFactor
 	default:

@@ -32,7 +32,7 @@ var spellingVariants = map[string]string{
 	"wholemeal": "whole wheat", "wholewheat": "whole wheat", "wholegrain": "whole grain",
 	"lowfat": "low fat", "lite": "light", "choc": "chocolate", "filet": "fillet", "kabob": "kebab",
 	"leave": "leaf", "loave": "loaf", "sandwhich": "sandwich", "prawn": "shrimp", "veggi": "vegetable",
-	"mcdonald": "mcdonalds", "spag": "spaghetti", "bolognaise": "bolognese",
+	"ceaser": "caesar", "ceasar": "caesar", "spag": "spaghetti", "bolognaise": "bolognese",
 }
 
 // FoldText returns text in lower case, without accents or apostrophes.
