@@ -75,8 +75,8 @@ func (e *entry) formatName() string {
 	if len(e.includedNames) > 0 {
 		name += " with " + strings.ToLower(strings.Join(e.includedNames, ", "))
 	}
-	for _, omittedName := range e.omittedNames {
-		name += ", no " + strings.ToLower(omittedName)
+	if len(e.omittedNames) > 0 {
+		name += ", no " + strings.ToLower(strings.Join(e.omittedNames, " or "))
 	}
 	return name
 }

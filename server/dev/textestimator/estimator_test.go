@@ -104,7 +104,7 @@ func TestFillerWordsAreIgnored(t *testing.T) {
 
 func TestFoodIsMatchedAsPeopleTypeIt(t *testing.T) {
 	requireMeals(t, map[string]string{
-		"BROCOLI":                "Broccoli, cooked: 1 cup",
+		"BROCCLI":                "Broccoli, cooked: 1 cup",
 		"creme brulee":           "Crème brûlée: 1 ramekin",
 		"50 g bread, french":     "Baguette: 50 g",
 		"30 g dried apple":       "Apples, dried, sulfured, uncooked: 30 g",

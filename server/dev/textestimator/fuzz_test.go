@@ -39,7 +39,7 @@ func FuzzAnyTextGivesValidItemsOrNoFood(f *testing.F) {
 func TestAnyWordOrderGivesValidItemsOrNoFood(t *testing.T) {
 	words := strings.Fields(`0 1 2 ½ 1/2 150 a half dozen two x g oz cup slices bowl bar leaves large each kcal inch , . ( ) &
 		and with no on in or from to of extra whole raw dried fried flavored diet weighing sandwich wrap smoothie salad omelette
-		latte coffee pizza burrito rice egg ham cheese milk bread oil chips biscuit oatmeal dressing kohlrabi zorblax brocoli`)
+		latte coffee pizza burrito rice egg ham cheese milk bread oil chips biscuit oatmeal dressing kohlrabi zorblax broccli`)
 	random := rand.New(rand.NewPCG(1, 2))
 	for range 3000 {
 		text := make([]string, 1+random.IntN(10))

@@ -56,7 +56,7 @@ func TestSearchCompletesPrefixes(t *testing.T) {
 
 func TestSearchCorrectsTypos(t *testing.T) {
 	requireFirstResults(t, map[string]string{
-		"brocoli": "Broccoli, cooked", "bananna": "Banana", "avacado": "Avocado", "mlik": "Milk, 2%",
+		"broccli": "Broccoli, cooked", "bananna": "Banana", "avacado": "Avocado", "mlik": "Milk, 2%",
 		"cauliflour": "Cauliflower, cooked", "water melon": "Watermelon", "peanutbutter": "Peanut butter",
 	})
 }

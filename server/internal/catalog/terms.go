@@ -31,8 +31,8 @@ var spellingVariants = map[string]string{
 	"bbq": "barbecue", "barbeque": "barbecue", "tinned": "canned", "soya": "soy", "flavoured": "flavored",
 	"wholemeal": "whole wheat", "wholewheat": "whole wheat", "wholegrain": "whole grain",
 	"lowfat": "low fat", "lite": "light", "choc": "chocolate", "filet": "fillet", "kabob": "kebab",
-	"leave": "leaf", "loave": "loaf", "sandwhich": "sandwich", "prawn": "shrimp", "veggi": "vegetable",
-	"ceaser": "caesar", "ceasar": "caesar", "spag": "spaghetti", "bolognaise": "bolognese",
+	"leave": "leaf", "loave": "loaf", "prawn": "shrimp", "veggi": "vegetable",
+	"ceaser": "caesar", "spag": "spaghetti", "bolognaise": "bolognese",
 }
 
 // FoldText returns text in lower case, without accents or apostrophes.
