@@ -6,10 +6,12 @@ export const syncStrings = {
     formatPercent: (percent: string) => `${percent}%`,
     offlineTitle: 'Internet needed',
     offlineMessage:
-      'Connect once to bring your journal to this phone. The download continues by itself.',
+      'Connect to bring your journal to this phone. We’ll pick up where we left off.',
     errorTitle: 'Couldn’t get your journal',
     errorMessage:
       'It’s safe in your account. Check your connection and that this phone has free space, then try again.',
+    expiredTitle: 'Sign in again',
+    expiredMessage: 'You were signed out before your journal finished downloading.',
     signOut: 'Sign out',
   },
   unreadableStorage: {

@@ -8,6 +8,7 @@ import {
   useDayMeals,
   useFavorites,
   useJournalActions,
+  useTargets,
 } from './journalHooks';
 import { StoreProvider } from './StoreProvider';
 

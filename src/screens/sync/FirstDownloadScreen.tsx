@@ -3,38 +3,44 @@ import { Screen } from '../../components/ui/Screen';
 import { TextButton } from '../../components/ui/TextButton';
 import { showErrorToast } from '../../components/ui/toast';
 import { strings } from '../../i18n';
-import { useSessionActions, useSyncStatus } from '../../store/sessionHooks';
+import { useSession, useSessionActions, useSyncStatus } from '../../store/sessionHooks';
 import { DownloadProgress } from './DownloadProgress';
 
 export function FirstDownloadScreen() {
-  const { phase, syncNow, pendingRecordCount } = useSyncStatus();
+  const { status } = useSession();
+  const { phase, syncNow } = useSyncStatus();
   const { signOut } = useSessionActions();
   const text = strings.sync.firstDownload;
-  const isStalled = phase === 'offline' || phase === 'error';
+  const handleSignOut = () => signOut().catch(showErrorToast);
+  const signOutButton = <TextButton label={text.signOut} onPress={handleSignOut} />;
 
-  return (
-    <Screen
-      footer={
-        // Pending records exist here only if the stored sync progress was lost.
-        isStalled &&
-        pendingRecordCount === 0 && (
-          <TextButton
-            label={text.signOut}
-            onPress={() => signOut().catch(showErrorToast)}
-          />
-        )
-      }
-    >
-      {!isStalled && <DownloadProgress />}
-      {phase === 'offline' && (
+  if (status === 'expired') {
+    return (
+      <Screen>
+        <EmptyState
+          icon="key-outline"
+          title={text.expiredTitle}
+          message={text.expiredMessage}
+          action={{ label: strings.common.continue, onPress: handleSignOut }}
+        />
+      </Screen>
+    );
+  }
+  if (phase === 'offline') {
+    return (
+      <Screen footer={signOutButton}>
         <EmptyState
           icon="cloud-offline-outline"
           iconColor="warning"
           title={text.offlineTitle}
           message={text.offlineMessage}
         />
-      )}
-      {phase === 'error' && (
+      </Screen>
+    );
+  }
+  if (phase === 'error') {
+    return (
+      <Screen footer={signOutButton}>
         <EmptyState
           icon="alert-circle-outline"
           iconColor="warning"
@@ -42,7 +48,12 @@ export function FirstDownloadScreen() {
           message={text.errorMessage}
           action={{ label: strings.common.tryAgain, onPress: syncNow }}
         />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <DownloadProgress />
     </Screen>
   );
 }

@@ -40,6 +40,15 @@ test('a failed first download lets the user sign out', async () => {
   expect(stores.session.store.getState().status).toBe('signedOut');
 });
 
+test('a session that expires during the first download leads to sign-in', async () => {
+  const { stores, user } = await renderWithProgress({ hasCompletedFirstDownload: false });
+  act(() => stores.session.store.setState({ status: 'expired' }));
+
+  await user.press(screen.getByRole('button', { name: 'Continue' }));
+
+  expect(await screen.findByText('Create account')).toBeOnTheScreen();
+});
+
 test('the notice of a corrupt month names it and is shown once', async () => {
   const { stores, user } = await renderWithProgress({
     corruptPartitionKeys: ['meals:2025-01'],
