@@ -104,3 +104,13 @@ test('Meal detail', async ({ page }) => {
   await getButton(page, /^Slow-roasted/).click();
   await captureScreen(page, 'meal-detail-long');
 });
+
+test('Add meal for an earlier day, with an overlong text', async ({ page }) => {
+  await openApp(page, await createTestUser());
+  await getButton(page, 'Pick a day').click();
+  await page.getByLabel('Date', { exact: true }).fill('2026-12-24');
+  await getButton(page, 'Show day').click();
+  await getButton(page, 'Add meal').click();
+  await getTextBox(page).fill(`${MEAL_TEXT}. `.repeat(18));
+  await captureScreen(page, 'meal-add-too-long');
+});

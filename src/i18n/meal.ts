@@ -60,6 +60,7 @@ export const mealStrings = {
     itemLimit: (limit: number) => `A meal can have up to ${limit} items.`,
     needsValues: 'No numbers yet. Tap to add them.',
     sourceText: 'You wrote',
+    addPhoto: 'Add a picture',
   },
   item: {
     editTitle: 'Edit item',
@@ -85,7 +86,7 @@ export const mealStrings = {
     useKcal: (kcal: string) => `Use ${kcal}`,
     portions: 'Common portions',
     loggedBefore: 'logged before',
-    catalogCredit: 'Food data: USDA FoodData Central',
+    catalogCredit: 'Based on USDA FoodData Central',
     catalogOffline: 'Food search needs internet. You can type the numbers below.',
     catalogError: 'Food search isn’t available. You can type the numbers below.',
     noMatches: 'No matching food. You can type the numbers below.',

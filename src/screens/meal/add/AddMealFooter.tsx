@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { strings } from '../../../i18n';
 import { useAccount, useIsOnline } from '../../../store/sessionHooks';
+import { isEntitlementCurrent } from '../../paywall/useProGate';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface AddMealFooterProps {
   isEstimating: boolean;
@@ -14,7 +15,7 @@ interface AddMealFooterProps {
   onCancel: () => void;
 }
 
-/** Above the keyboard, the two buttons share one row. */
+/** In the compact layout, the two buttons share one row. */
 export function AddMealFooter({
   isEstimating,
   disabled,
@@ -24,12 +25,12 @@ export function AddMealFooter({
 }: AddMealFooterProps) {
   const { freeEstimateUsed, entitlement } = useAccount();
   const isOnline = useIsOnline();
-  const isCompact = useKeyboardState((state) => state.isVisible) && !isEstimating;
+  const isCompact = useIsCompactLayout() && !isEstimating;
   const text = strings.meal.add;
   const buttonStyle = isCompact && styles.compactButton;
   return (
     <>
-      {!entitlement.pro && !isEstimating && (
+      {!isEntitlementCurrent(entitlement) && !isEstimating && (
         <Text variant="caption" color="textMuted" isCentered>
           {freeEstimateUsed ? text.proNeeded : text.freeEstimate}
         </Text>
@@ -57,6 +58,6 @@ export function AddMealFooter({
 
 const styles = StyleSheet.create({
   buttons: { gap: 10 },
-  compactButtons: { flexDirection: 'row-reverse' },
-  compactButton: { flex: 1, minHeight: 48 },
+  compactButtons: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  compactButton: { flexGrow: 1, minHeight: 48 },
 });

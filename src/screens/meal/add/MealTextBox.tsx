@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '../../../components/ui/Card';
 import { FieldError } from '../../../components/ui/FieldError';
@@ -26,10 +25,13 @@ import { RecordButton } from '../../capture/RecordButton';
 import { usePhotoCapture } from '../../capture/usePhotoCapture';
 import { useVoiceCapture } from '../../capture/useVoiceCapture';
 import { useAiConsentRequest } from '../useAiConsentRequest';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 const MAX_LENGTH = LIMITS.sourceTextLength.max;
 /** A paste past `MAX_LENGTH` is kept for the user to shorten, up to this length. */
 const MAX_PASTE_LENGTH = 10 * MAX_LENGTH;
+/** The counter can take a line of its own, so the compact layout shows it late. */
+const COMPACT_COUNTER_THRESHOLD = 0.8 * MAX_LENGTH;
 
 interface MealTextBoxProps {
   draft: MealDraft;
@@ -41,7 +43,7 @@ export function MealTextBox({ draft, isInputMissing }: MealTextBoxProps) {
   const { updateDraft } = useDraftActions(showErrorToast);
   const { formatNumber } = useFormatters();
   const isOnline = useIsOnline();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCompact = useIsCompactLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(draft.text);
   const isTooLong = isDraftTextTooLong(draft);
@@ -87,19 +89,21 @@ export function MealTextBox({ draft, isInputMissing }: MealTextBoxProps) {
           onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, isKeyboardVisible && styles.compactInput]}
+          style={[styles.input, isCompact && styles.compactInput]}
         />
         <PhotoPreview photoPath={draft.photoPath} capture={photo} />
         <View style={styles.controls}>
           <PhotoButton capture={photo} hasPhoto={!!draft.photoPath} />
           <RecordButton capture={voice} disabled={!isOnline} />
-          <NumberText
-            variant="caption"
-            color={isTooLong ? 'danger' : 'textMuted'}
-            style={styles.counter}
-          >
-            {labels.counter(formatNumber(length), formatNumber(MAX_LENGTH))}
-          </NumberText>
+          {(!isCompact || length >= COMPACT_COUNTER_THRESHOLD) && (
+            <NumberText
+              variant="caption"
+              color={isTooLong ? 'danger' : 'textMuted'}
+              style={styles.counter}
+            >
+              {labels.counter(formatNumber(length), formatNumber(MAX_LENGTH))}
+            </NumberText>
+          )}
         </View>
       </Card>
       {isTooLong && <FieldError message={labels.textTooLong(formatNumber(MAX_LENGTH))} />}
@@ -114,7 +118,6 @@ const useStyles = createStyles(({ colors }) => ({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   input: { minHeight: 108, maxHeight: 216 },
-  // Leaves room for the frequent meals above the keyboard.
   compactInput: { minHeight: 54, maxHeight: 108 },
   controls: {
     flexDirection: 'row',

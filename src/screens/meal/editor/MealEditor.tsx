@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NutritionSummary } from '../../../components/nutrition/NutritionSummary';
-import { Card } from '../../../components/ui/Card';
-import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { MenuGroup } from '../../../components/ui/MenuGroup';
+import { MenuRow } from '../../../components/ui/MenuRow';
 import { Text } from '../../../components/ui/Text';
 import { sumNutrients } from '../../../domain/nutrition';
 import type { Meal } from '../../../domain/records';
@@ -42,28 +42,22 @@ export function MealEditor({ meal, onChange }: MealEditorProps) {
           onChange(({ items }) => ({ items: updateItems(items) }))
         }
       />
+      {meal.sourceText !== '' && (
+        <MenuGroup title={text.sourceText}>
+          <Text color="textMuted" selectable style={styles.sourceText}>
+            {meal.sourceText}
+          </Text>
+        </MenuGroup>
+      )}
       <PhotoPreview photoPath={meal.photoPath} capture={photo} />
       {!meal.photoPath && (
-        <View style={styles.photoButton}>
-          <PhotoButton capture={photo} hasPhoto={false} />
-        </View>
+        <MenuGroup>
+          <MenuRow label={text.addPhoto} trailing={<PhotoButton capture={photo} />} />
+        </MenuGroup>
       )}
       <CaptureNotices photo={photo} />
-      {meal.sourceText !== '' && (
-        <View style={styles.section}>
-          <SectionHeader title={text.sourceText} />
-          <Card>
-            <Text color="textMuted" selectable>
-              {meal.sourceText}
-            </Text>
-          </Card>
-        </View>
-      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  photoButton: { alignItems: 'flex-start' },
-  section: { gap: spacing.sm },
-});
+const styles = StyleSheet.create({ sourceText: { paddingVertical: spacing.lg } });

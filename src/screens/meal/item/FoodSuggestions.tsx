@@ -13,7 +13,7 @@ import { strings } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { formatPortion } from '../formatPortion';
 import { calculateFoodAmounts } from './foodAmounts';
-import type { FoodSuggestionResults } from './useFoodSuggestions';
+import { useFoodSuggestions, type FoodSuggestionResults } from './useFoodSuggestions';
 
 export interface Suggestion {
   id: string;
@@ -24,7 +24,7 @@ export interface Suggestion {
 }
 
 interface FoodSuggestionsProps {
-  results: FoodSuggestionResults;
+  searchText: string;
   onSelect: (suggestion: Suggestion) => void;
 }
 
@@ -36,7 +36,8 @@ function getNote({ pastItems, foods, catalogStatus }: FoodSuggestionResults) {
   return catalogStatus === 'success' && pastItems.length === 0 ? noMatches : undefined;
 }
 
-export function FoodSuggestions({ results, onSelect }: FoodSuggestionsProps) {
+export function FoodSuggestions({ searchText, onSelect }: FoodSuggestionsProps) {
+  const results = useFoodSuggestions(searchText);
   const suggestions: Suggestion[] = [
     ...results.pastItems.map((item) => ({
       id: item.name,

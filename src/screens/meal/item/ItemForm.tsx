@@ -8,7 +8,6 @@ import { strings } from '../../../i18n';
 import { AmountFields } from './AmountFields';
 import { FoodSuggestions, type Suggestion } from './FoodSuggestions';
 import { PortionChips } from './PortionChips';
-import { useFoodSuggestions } from './useFoodSuggestions';
 import { useItemForm, type ItemFormOptions } from './useItemForm';
 
 interface ItemFormProps extends ItemFormOptions {
@@ -21,7 +20,8 @@ export function ItemForm({ onDone, ...options }: ItemFormProps) {
   const { form } = itemForm;
   const [searchText, setSearchText] = useState('');
   const [food, setFood] = useState<Food>();
-  const suggestionResults = useFoodSuggestions(searchText);
+  // Suggestions read the whole journal, which a quick change of a number does not need.
+  const [hasFocusedName, setHasFocusedName] = useState(false);
 
   function selectSuggestion(suggestion: Suggestion) {
     Keyboard.dismiss();
@@ -41,12 +41,15 @@ export function ItemForm({ onDone, ...options }: ItemFormProps) {
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('kcal')}
+        onFocus={() => setHasFocusedName(true)}
         onChangeText={(name) => {
           setSearchText(name);
           itemForm.handleNameChange();
         }}
       />
-      <FoodSuggestions results={suggestionResults} onSelect={selectSuggestion} />
+      {(hasFocusedName || searchText !== '') && (
+        <FoodSuggestions searchText={searchText} onSelect={selectSuggestion} />
+      )}
       {food && searchText === '' && (
         <PortionChips
           food={food}
