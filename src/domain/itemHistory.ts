@@ -20,16 +20,24 @@ export type ItemHistory = readonly HistoryEntry[];
 // A save replaces one month's array, so only that month is indexed again.
 const entriesByMonth = new WeakMap<readonly HistoryMeal[], HistoryEntry[]>();
 
-function mergeEntry(entries: Map<string, HistoryEntry>, entry: HistoryEntry) {
-  const existing = entries.get(entry.normalizedName);
+function mergeEntry(
+  entries: Map<string, HistoryEntry>,
+  key: string,
+  entry: HistoryEntry,
+) {
+  const existing = entries.get(key);
   if (!existing) {
-    entries.set(entry.normalizedName, entry);
+    entries.set(key, { ...entry });
     return;
   }
-  const latest = entry.updatedAtMs >= existing.updatedAtMs ? entry : existing;
-  entries.set(entry.normalizedName, { ...latest, count: existing.count + entry.count });
+  existing.count += entry.count;
+  if (entry.updatedAtMs >= existing.updatedAtMs) {
+    existing.item = entry.item;
+    existing.updatedAtMs = entry.updatedAtMs;
+  }
 }
 
+/** Groups by the name as written, so that each distinct name is normalized once. */
 function indexMonth(meals: readonly HistoryMeal[]): HistoryEntry[] {
   const cachedEntries = entriesByMonth.get(meals);
   if (cachedEntries) return cachedEntries;
@@ -37,8 +45,9 @@ function indexMonth(meals: readonly HistoryMeal[]): HistoryEntry[] {
   for (const meal of meals) {
     const updatedAtMs = Date.parse(meal.updatedAt);
     for (const item of meal.items) {
-      const normalizedName = normalizeSearchText(item.name);
-      mergeEntry(entries, { normalizedName, item, updatedAtMs, count: 1 });
+      const normalizedName =
+        entries.get(item.name)?.normalizedName ?? normalizeSearchText(item.name);
+      mergeEntry(entries, item.name, { normalizedName, item, updatedAtMs, count: 1 });
     }
   }
   const monthEntries = [...entries.values()];
@@ -51,7 +60,9 @@ export function buildItemHistory(
 ): ItemHistory {
   const entries = new Map<string, HistoryEntry>();
   for (const { meals } of months) {
-    indexMonth(meals).forEach((entry) => mergeEntry(entries, entry));
+    indexMonth(meals).forEach((entry) =>
+      mergeEntry(entries, entry.normalizedName, entry),
+    );
   }
   return [...entries.values()].sort(
     (a, b) => b.count - a.count || b.updatedAtMs - a.updatedAtMs,
@@ -67,15 +78,18 @@ export function searchItemHistory(
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return [];
   const phrase = terms.join(' ');
-  const exactMatches: MealItem[] = [];
-  const prefixMatches: MealItem[] = [];
-  const otherMatches: MealItem[] = [];
-  for (const { normalizedName: name, item } of history) {
-    if (!matchesSearchTerms(name, terms)) continue;
-    if (name === phrase) exactMatches.push(item);
-    else if (name.startsWith(phrase) || name.includes(` ${phrase}`))
-      prefixMatches.push(item);
-    else otherMatches.push(item);
+  const laterWordPrefix = ` ${phrase}`;
+  const matchers: ((name: string) => boolean)[] = [
+    (name) => name === phrase,
+    (name) => name.startsWith(phrase) || name.includes(laterWordPrefix),
+    (name) => matchesSearchTerms(name, terms),
+  ];
+  const matches = new Set<MealItem>();
+  for (const isMatch of matchers) {
+    for (const entry of history) {
+      if (matches.size === limit) break;
+      if (isMatch(entry.normalizedName)) matches.add(entry.item);
+    }
   }
-  return exactMatches.concat(prefixMatches, otherMatches).slice(0, limit);
+  return [...matches];
 }

@@ -71,6 +71,7 @@ export function MealTextBox({ draft, isInputMissing }: MealTextBoxProps) {
 
   return (
     <>
+      <CaptureNotices photo={photo} voice={voice} />
       <Card
         style={[
           styles.box,
@@ -108,7 +109,6 @@ export function MealTextBox({ draft, isInputMissing }: MealTextBoxProps) {
       </Card>
       {isTooLong && <FieldError message={labels.textTooLong(formatNumber(MAX_LENGTH))} />}
       {isInputMissing && <FieldError message={labels.textRequired} />}
-      <CaptureNotices photo={photo} voice={voice} />
     </>
   );
 }
