@@ -13,6 +13,7 @@ export const exportStrings = {
     year: '1 year',
     all: 'All time',
   },
+  custom: 'Custom',
   rangeEnds: { start: 'From', end: 'To' },
   mealCount: (count: number, text: string) => (count === 1 ? '1 meal' : `${text} meals`),
   weightCount: (count: number, text: string) =>

@@ -72,7 +72,7 @@ export const settingsStrings = {
       pending: 'Everything is saved on this phone and on its way to your account.',
       error: 'Your journal is safe on this phone. Mealjot keeps trying.',
       syncing: 'Checking for changes from your other phones.',
-      synced: 'Your journal is the same on all your phones.',
+      synced: 'Your journal is saved in your account, ready for any phone.',
     },
     lastSynced: 'Last synced',
     never: 'Not yet',
@@ -114,6 +114,7 @@ export const settingsStrings = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Your journal leaves this phone, and comes back when you sign in again.',
+    draftMessage: 'The meal you haven’t saved yet will be discarded.',
     unsyncedTitle: (count: number) =>
       `${formatChangeCount(count)} ${count === 1 ? 'hasn’t' : 'haven’t'} synced`,
     uncheckedTitle: 'Some changes may not have synced',
@@ -157,7 +158,7 @@ export const settingsStrings = {
     targetsTitle: 'Suggested targets',
     targets:
       'The Mifflin-St Jeor equation gives the energy you use at rest from your age, sex, height and weight. Mealjot multiplies it by 1.2 to 1.725 for your activity. Protein is 1.6 g per kg, fat is 30% of calories, and carbs are the rest. Nothing is suggested during pregnancy or breastfeeding.',
-    expenditureTitle: 'What you burn',
+    expenditureTitle: 'Measured daily burn',
     expenditure:
       'With at least two weeks of meals and weights, Mealjot compares what you ate with how your weight moved, counting 7,700 kcal per kg.',
     creditsTitle: 'Credits',

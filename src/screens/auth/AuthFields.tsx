@@ -1,5 +1,6 @@
 import { useState, type ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 
 import { FormTextField } from '../../components/ui/FormTextField';
 import { IconButton } from '../../components/ui/IconButton';
@@ -63,6 +64,9 @@ export function PasswordField<Values extends FieldValues, Output>({
   );
 }
 
+// React Native maps this standard name to the hints of iOS and Android, but its types lack it.
+const BIRTH_YEAR_HINT = 'bday-year' as TextInputProps['autoComplete'];
+
 export function BirthYearField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ) {
@@ -70,7 +74,7 @@ export function BirthYearField<Values extends FieldValues, Output>(
     <FormTextField
       label={fields.birthYear}
       inputMode="numeric"
-      autoComplete="birthdate-year"
+      autoComplete={BIRTH_YEAR_HINT}
       {...props}
     />
   );

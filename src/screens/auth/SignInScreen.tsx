@@ -26,7 +26,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
       {...heading}
       submitLabel={strings.auth.signIn}
       form={form}
-      endContent={<AppleSignInButton />}
+      // Accounts are never merged, so Apple cannot renew an email account's session.
+      endContent={!account?.email && <AppleSignInButton />}
     >
       <EmailField
         control={form.control}

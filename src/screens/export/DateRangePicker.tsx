@@ -22,7 +22,7 @@ export function DateRangePicker({
   selectPreset,
   selectDate,
 }: ExportRange) {
-  const { presets, rangeEnds, rangeTitle } = strings.export;
+  const { presets, custom, rangeEnds, rangeTitle } = strings.export;
   const { formatDate } = useFormatters();
   const [editedEnd, setEditedEnd] = useState<keyof DateRange>();
 
@@ -37,6 +37,11 @@ export function DateRangePicker({
             onPress={() => selectPreset(preset)}
           />
         ))}
+        <Chip
+          label={custom}
+          isSelected={!selectedPreset}
+          onPress={() => setEditedEnd('start')}
+        />
       </View>
       <MenuGroup>
         {(['start', 'end'] as const).map((rangeEnd) => (

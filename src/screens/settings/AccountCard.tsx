@@ -32,7 +32,7 @@ export function AccountCard() {
           <Icon name="person" color="primary" size={24} />
         </View>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </Text>
           <Text variant="caption" color={needsAttention ? 'warning' : 'textMuted'}>

@@ -2,26 +2,31 @@ import { requestConfirmation } from '../../components/ui/confirmation';
 import { MenuGroup } from '../../components/ui/MenuGroup';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { showErrorToast } from '../../components/ui/toast';
+import { getUnsavedMeal, hasDraftInput } from '../../domain/mealDraft';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { useDraft } from '../../store/draft';
 import { useSessionActions, useSyncStatus } from '../../store/sessionHooks';
 
 const { settings } = strings;
 
 /** `unsyncedCount` is undefined while part of the journal has not been read. */
-function requestSignOutConfirmation(unsyncedCount: number | undefined): Promise<boolean> {
+function describeSignOut(unsyncedCount: number | undefined) {
   const { signOut } = settings;
   if (unsyncedCount === 0) {
-    const { title, message, action } = signOut;
-    return requestConfirmation({ title, message, confirmLabel: action });
+    return {
+      title: signOut.title,
+      message: signOut.message,
+      confirmLabel: signOut.action,
+    };
   }
-  return requestConfirmation({
+  return {
     title: unsyncedCount ? signOut.unsyncedTitle(unsyncedCount) : signOut.uncheckedTitle,
     message: signOut.unsyncedMessage,
     confirmLabel: signOut.unsyncedConfirm,
     isDestructive: true,
-  });
+  };
 }
 
 export function AccountSection() {
@@ -29,12 +34,17 @@ export function AccountSection() {
   const { config } = useServices();
   const { signOut } = useSessionActions();
   const { pendingRecordCount, rejectedRecords, isLoaded } = useSyncStatus();
+  const draft = useDraft();
 
   async function confirmAndSignOut() {
     const unsyncedCount = isLoaded
       ? pendingRecordCount + rejectedRecords.length
       : undefined;
-    if (await requestSignOutConfirmation(unsyncedCount)) await signOut();
+    const confirmation = describeSignOut(unsyncedCount);
+    if (draft && (hasDraftInput(draft) || getUnsavedMeal(draft))) {
+      confirmation.message += ` ${settings.signOut.draftMessage}`;
+    }
+    if (await requestConfirmation(confirmation)) await signOut();
   }
 
   return (

@@ -53,6 +53,19 @@ test('links a subscriber to the store page', async () => {
   ]);
 });
 
+test('sign-out warns that a typed meal will be discarded', async () => {
+  await renderApp({ route: SETTINGS_ROUTE });
+  pressButton('Add meal');
+  fireEvent.changeText(await screen.findByLabelText('What did you eat?'), 'soup');
+  pressButton('Close');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(
+    await screen.findByText(/haven’t saved yet will be discarded/),
+  ).toBeOnTheScreen();
+});
+
 test('About opens the configured privacy policy', async () => {
   const { services } = await renderApp({ route: { name: 'About' } });
 
