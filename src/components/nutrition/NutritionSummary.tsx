@@ -20,16 +20,18 @@ export function NutritionSummary({ nutrients, kcalCaption }: NutritionSummaryPro
   const kcalText = kcal === undefined ? '–' : formatNumber(kcal);
   return (
     <Card variant="raised" style={styles.card}>
-      <View style={styles.figures}>
+      <View style={[styles.figures, styles.kcalAndMacros]}>
         <View accessible role="group" aria-label={`${kcalText} ${kcalCaption}`}>
           <NumberText variant="figure">{kcalText}</NumberText>
           <Text variant="small" color="textMuted">
             {kcalCaption}
           </Text>
         </View>
-        {MACROS.map((macro) => (
-          <MacroFigure key={macro} macro={macro} grams={nutrients[macro]} />
-        ))}
+        <View style={[styles.figures, styles.macros]}>
+          {MACROS.map((macro) => (
+            <MacroFigure key={macro} macro={macro} grams={nutrients[macro]} />
+          ))}
+        </View>
       </View>
       <MacroSplitBar macros={{ proteinG, carbsG, fatG }} />
     </Card>
@@ -45,4 +47,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  kcalAndMacros: { columnGap: spacing.xxl },
+  macros: { flexGrow: 1, flexShrink: 1 },
 });
