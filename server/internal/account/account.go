@@ -26,6 +26,8 @@ type Service struct {
 	Now         func() time.Time
 	TokenSecret []byte
 	BcryptCost  int
+
+	verifiedTokens tokenCache
 }
 
 // Get returns the account of userID.

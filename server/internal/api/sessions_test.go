@@ -32,6 +32,7 @@ func TestTokenExpires(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignUp()
+	require.Equal(t, http.StatusOK, client.Get("/account").Status)
 
 	server.Clock.Advance(account.SessionLifetime)
 

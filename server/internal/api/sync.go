@@ -27,6 +27,6 @@ type pageResponse struct {
 
 func (response pageResponse) VisitPullChangesResponse(w http.ResponseWriter) error {
 	w.Header().Set("Content-Type", "application/json")
-	_, err := response.page.WriteTo(w)
+	_, err := w.Write(response.page.Encode())
 	return err
 }

@@ -2,21 +2,22 @@ package journal
 
 import (
 	"fmt"
-	"io"
-	"net"
 	"time"
 )
 
 const (
+	// The SQL function pull_changes has the same limit.
 	maxPageRecordCount = 1000
 	// Bounds the memory of a page whose meals all have the maximum number of items.
 	maxPageBytes = 4 << 20
+	// Fits everything in a page but its records.
+	envelopeBytes = 320
 )
 
 // Page is one pull response. It holds the stored JSON of its records and never decodes it.
 type Page struct {
-	// The comma-separated records of each record type.
-	arrays         map[string][]byte
+	// The records of each type, by the type's name.
+	records        map[string][][]byte
 	recordCount    int
 	byteCount      int
 	cursor         cursor
@@ -29,22 +30,25 @@ func (p *Page) isFull() bool {
 }
 
 func (p *Page) addRecord(typeName string, data []byte) {
-	array := p.arrays[typeName]
-	if len(array) > 0 {
-		array = append(array, ',')
-	}
-	p.arrays[typeName] = append(array, data...)
+	p.records[typeName] = append(p.records[typeName], data)
 	p.recordCount++
 	p.byteCount += len(data)
 }
 
-// WriteTo writes the page as the PullResponse schema of openapi.yaml.
-func (p *Page) WriteTo(w io.Writer) (int64, error) {
-	parts := net.Buffers{fmt.Appendf(nil, `{"cursor":"%s","hasMore":%t,"remainingCount":%d,"serverTime":"%s"`,
-		p.cursor, p.remainingCount > 0, p.remainingCount, FormatTimestamp(p.serverTime))}
+// Encode returns the page as the PullResponse schema of openapi.yaml.
+func (p *Page) Encode() []byte {
+	output := make([]byte, 0, envelopeBytes+p.byteCount+p.recordCount)
+	output = fmt.Appendf(output, `{"cursor":"%s","hasMore":%t,"remainingCount":%d,"serverTime":"%s"`,
+		p.cursor, p.remainingCount > 0, p.remainingCount, FormatTimestamp(p.serverTime))
 	for _, names := range schemaNames {
-		parts = append(parts, []byte(`,"`+names.recordType+`":[`), p.arrays[string(names.recordType)], []byte("]"))
+		output = append(output, `,"`+names.recordType+`":[`...)
+		for index, data := range p.records[string(names.recordType)] {
+			if index > 0 {
+				output = append(output, ',')
+			}
+			output = append(output, data...)
+		}
+		output = append(output, ']')
 	}
-	parts = append(parts, []byte("}"))
-	return parts.WriteTo(w)
+	return append(output, '}')
 }

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 
 	"mealjot/server/internal/account"
 	"mealjot/server/internal/apperror"
@@ -21,12 +20,12 @@ func (s *Service) Pull(ctx context.Context, session account.Session, since strin
 	if err != nil {
 		return nil, err
 	}
-	page := &Page{arrays: map[string][]byte{}, serverTime: s.now()}
+	page := &Page{records: map[string][][]byte{}, serverTime: s.now()}
 	var (
 		head     cursor
 		typeName string
 		version  int64
-		data     pgtype.DriverBytes
+		data     []byte
 		hasMore  bool
 	)
 	rows, _ := s.pool.Query(ctx, pullQuery, [16]byte(session.ID), start.version)
