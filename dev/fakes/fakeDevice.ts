@@ -44,7 +44,12 @@ export function createFakeDocuments(): FakeDocuments {
   const shareFile = async (fileName: string, content: string) => {
     sharedFiles.push({ fileName, content });
   };
-  return { sharedFiles, shareCsv: shareFile, sharePdf: shareFile };
+  return {
+    sharedFiles,
+    shareCsv: shareFile,
+    sharePdf: shareFile,
+    clear: async () => void sharedFiles.splice(0),
+  };
 }
 
 export interface FakeSystemSettings extends SystemSettings {

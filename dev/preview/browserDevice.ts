@@ -47,6 +47,8 @@ export const browserDocuments: Documents = {
     if (!reportWindow) throw new Error('The browser blocked the report window');
     reportWindow.addEventListener('load', () => reportWindow.print());
   },
+  // A download belongs to the user; the preview keeps no copy.
+  clear: async () => {},
 };
 
 export const browserSystemSettings: SystemSettings = {

@@ -1,4 +1,4 @@
-import { getPeakAmplitudes, getRecentAmplitudes, isSilent } from './recording';
+import { getMeanAmplitudes, getRecentAmplitudes, isSilent } from './recording';
 
 test.each([
   { levelsDb: [-160, -70, -56], expected: true },
@@ -16,9 +16,9 @@ test.each([
 });
 
 test.each([
-  { levelsDb: [-160, 0, -160, -160, -160, -32.5], expected: [1, 0, 0.5] },
+  { levelsDb: [-160, 0, -160, -160, -160, -32.5], expected: [0.5, 0, 0.25] },
   { levelsDb: [0], expected: [1, 1, 1] },
   { levelsDb: [], expected: [0, 0, 0] },
-])('getPeakAmplitudes($levelsDb, 3) is $expected', ({ levelsDb, expected }) => {
-  expect(getPeakAmplitudes(levelsDb, 3)).toEqual(expected);
+])('getMeanAmplitudes($levelsDb, 3) is $expected', ({ levelsDb, expected }) => {
+  expect(getMeanAmplitudes(levelsDb, 3)).toEqual(expected);
 });

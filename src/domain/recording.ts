@@ -35,12 +35,13 @@ export function getRecentAmplitudes(
   return [...Array<number>(count - amplitudes.length).fill(0), ...amplitudes];
 }
 
-/** Divides the recording into `count` intervals and returns the peak amplitude of each. */
-export function getPeakAmplitudes(levelsDb: readonly number[], count: number): number[] {
+/** Divides the recording into `count` intervals and returns the mean amplitude of each. */
+export function getMeanAmplitudes(levelsDb: readonly number[], count: number): number[] {
   const intervalLength = levelsDb.length / count;
   return Array.from({ length: count }, (_, index) => {
     const start = Math.floor(index * intervalLength);
     const end = Math.max(start + 1, Math.floor((index + 1) * intervalLength));
-    return normalizeLevel(Math.max(...levelsDb.slice(start, end)));
+    const amplitudes = levelsDb.slice(start, end).map(normalizeLevel);
+    return amplitudes.reduce((sum, amplitude) => sum + amplitude, 0) / (end - start);
   });
 }

@@ -1,5 +1,6 @@
 export const paywallStrings = {
   title: 'Mealjot Pro',
+  voiceNeedsPro: 'Voice logging is part of Pro.',
   freeEstimateLeft: 'You still have your one free estimate.',
   freeEstimateUsed: 'You’ve used your free estimate.',
   expired: (date: string) => `Your subscription ended on ${date}.`,

@@ -32,6 +32,8 @@ export interface Documents {
   shareCsv(fileName: string, content: string): Promise<void>;
   /** Prints `html` to a PDF file and opens the share sheet for it. */
   sharePdf(fileName: string, html: string): Promise<void>;
+  /** Deletes the last exported file, which otherwise stays until the next export. */
+  clear(): Promise<void>;
 }
 
 export interface SystemSettings {

@@ -51,7 +51,7 @@ export function PhotoPreview({ photoPath, capture }: PhotoPreviewProps) {
       />
       <View style={styles.actions}>
         <IconButton
-          icon="camera-reverse-outline"
+          icon="swap-horizontal"
           label={text.replace}
           onPress={() => setIsSheetOpen(true)}
         />

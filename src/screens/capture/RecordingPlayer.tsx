@@ -4,7 +4,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { NumberText } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { getPeakAmplitudes, type Recording } from '../../domain/recording';
+import { getMeanAmplitudes, type Recording } from '../../domain/recording';
 import { strings } from '../../i18n';
 import type { PlaybackStatus, Player } from '../../services/audio';
 import { useServices } from '../../services/ServicesContext';
@@ -43,7 +43,7 @@ export function RecordingPlayer({ recording }: { recording: Recording }) {
         <Icon name={isPlaying ? 'pause' : 'play'} color="onPrimary" />
       </Touchable>
       <Waveform
-        amplitudes={getPeakAmplitudes(recording.levelsDb, BAR_COUNT)}
+        amplitudes={getMeanAmplitudes(recording.levelsDb, BAR_COUNT)}
         height={34}
         progress={hasStarted ? positionMs / recording.durationMs : 1}
         style={styles.waveform}

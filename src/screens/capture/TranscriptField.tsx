@@ -1,12 +1,11 @@
+import { Card } from '../../components/ui/Card';
 import { FieldError } from '../../components/ui/FieldError';
-import { useCardStyles } from '../../components/ui/Card';
 import { Input } from '../../components/ui/Input';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { LIMITS } from '../../domain/records';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { createStyles } from '../../theme/createStyles';
-import { spacing } from '../../theme/tokens';
 
 export const TRANSCRIPT_BOX_HEIGHT = 190;
 
@@ -18,7 +17,6 @@ interface TranscriptFieldProps {
 }
 
 export function TranscriptField({ value, excessLength, onChange }: TranscriptFieldProps) {
-  const cardStyles = useCardStyles();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const text = strings.capture.transcript;
@@ -35,23 +33,22 @@ export function TranscriptField({ value, excessLength, onChange }: TranscriptFie
           )}
         />
       )}
-      <Input
-        label={text.label}
-        variant="mealText"
-        multiline
-        value={value}
-        onChangeText={onChange}
-        style={[cardStyles.plain, styles.input, isTooLong && styles.invalidInput]}
-      />
+      <Card style={[styles.box, isTooLong && styles.invalidBox]}>
+        <Input
+          label={text.label}
+          variant="mealText"
+          multiline
+          value={value}
+          onChangeText={onChange}
+          style={styles.input}
+        />
+      </Card>
     </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  input: {
-    height: TRANSCRIPT_BOX_HEIGHT,
-    paddingTop: spacing.lg,
-    borderColor: colors.primary,
-  },
-  invalidInput: { borderColor: colors.danger },
+  box: { height: TRANSCRIPT_BOX_HEIGHT, borderColor: colors.primary },
+  invalidBox: { borderColor: colors.danger },
+  input: { flex: 1 },
 }));

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -22,10 +23,14 @@ const NOTICE_TONES = {
   restoreFailed: 'danger',
 } as const satisfies Record<PaywallNotice, string>;
 
+/** Below this height the plans come before the benefits, so that they need no scrolling. */
+const SHORT_WINDOW_HEIGHT = 700;
+
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const paywall = usePaywall();
   const { offer, notice, isPurchasing, isRestoring } = paywall;
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>('yearly');
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const text = strings.paywall;
 
   const plans = offer.status === 'ready' ? offer.plans : [];
@@ -75,13 +80,17 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
         </>
       }
     >
-      <PaywallHeading isSubscribed={offer.status === 'subscribed'} />
-      <BenefitList />
+      <PaywallHeading
+        isSubscribed={offer.status === 'subscribed'}
+        hasLogo={!isShortWindow}
+      />
+      {!isShortWindow && <BenefitList />}
       <PlanList
         offer={offer}
         selectedPlan={selectedPlan}
         onSelect={(planId) => !isBusy && setSelectedPlanId(planId)}
       />
+      {isShortWindow && <BenefitList />}
     </Screen>
   );
 }

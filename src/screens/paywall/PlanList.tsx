@@ -4,6 +4,7 @@ import { Banner } from '../../components/ui/Banner';
 import { OptionCard } from '../../components/ui/OptionCard';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { strings } from '../../i18n';
+import { getErrorText } from '../../i18n/errors';
 import type { Plan, PlanId } from '../../services/billing';
 import { useServices } from '../../services/ServicesContext';
 import { radii, spacing } from '../../theme/tokens';
@@ -36,7 +37,13 @@ export function PlanList({ offer, selectedPlan, onSelect }: PlanListProps) {
         />
       );
     case 'failed':
-      return <Banner tone="danger" message={text.plansFailed} />;
+      return (
+        <Banner
+          tone="danger"
+          title={text.plansFailed}
+          message={getErrorText(offer.error)}
+        />
+      );
     case 'loading':
       return (
         <View

@@ -12,7 +12,8 @@ import { paywallResult } from './useProGate';
 export type PaywallNotice = keyof typeof strings.paywall.notices;
 
 export type Offer =
-  | { status: 'loading' | 'offline' | 'failed' | 'subscribed' }
+  | { status: 'loading' | 'offline' | 'subscribed' }
+  | { status: 'failed'; error: unknown }
   | { status: 'ready'; plans: Plan[] };
 
 export function usePaywall() {
@@ -42,7 +43,7 @@ export function usePaywall() {
   function getOffer(): Offer {
     if (!isOnline) return { status: 'offline' };
     if (offerQuery.isFetching || offerQuery.isPending) return { status: 'loading' };
-    if (offerQuery.isError) return { status: 'failed' };
+    if (offerQuery.isError) return { status: 'failed', error: offerQuery.error };
     const { plans, entitlement } = offerQuery.data;
     return entitlement.pro ? { status: 'subscribed' } : { status: 'ready', plans };
   }

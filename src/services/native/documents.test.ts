@@ -45,3 +45,11 @@ test('deletes the previous export', async () => {
 
   expect(getExportFile('first.csv').exists).toBe(false);
 });
+
+test('clear deletes the last export', async () => {
+  await documents.shareCsv('journal.csv', 'a');
+
+  await documents.clear();
+
+  expect(getExportFile('journal.csv').exists).toBe(false);
+});

@@ -8,12 +8,14 @@ import { deleteIfExists } from './fileSystem';
 // iOS ignores the margins of a CSS @page rule; Android applies those and ignores these.
 const IOS_MARGINS_PT = { top: 40, right: 40, bottom: 40, left: 40 };
 
+const getDirectory = () => new Directory(Paths.cache, 'exports');
+
 /**
  * Deletes the previous export. A file must outlive `shareAsync`, which on Android
  * resolves before the receiving app has read it.
  */
 function prepareExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
+  const directory = getDirectory();
   deleteIfExists(directory);
   directory.create();
   return new File(directory, fileName);
@@ -35,4 +37,5 @@ export const documents: Documents = {
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
+  clear: async () => deleteIfExists(getDirectory()),
 };
