@@ -1,5 +1,6 @@
 import { AxiosError, getAdapter, type InternalAxiosRequestConfig } from 'axios';
 
+import { createFakeDocuments } from '../../dev/fakes/fakeDevice';
 import { createFakePhotoFiles } from '../../dev/fakes/fakePhotos';
 import { createFakeStorage, createFakeTokenStorage } from '../../dev/fakes/fakeStorage';
 import type { AuthResponse } from '../../src/api/apiTypes';
@@ -106,7 +107,7 @@ export class TestDevice {
     const { storage, tokenStorage, photoFiles } = this;
     const config = { apiUrl: this.apiUrl };
     const session = new Session(
-      { config, storage, tokenStorage, photoFiles },
+      { config, storage, tokenStorage, photoFiles, documents: createFakeDocuments() },
       () => Date.now() + this.clockSkewMs,
     );
     session.api.defaults.adapter = (request) => this.sendRequest(request);

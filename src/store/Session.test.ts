@@ -73,15 +73,17 @@ test('a response to the previous session is dropped', async () => {
   expect(app.session.store.getState().status).toBe('signedIn');
 });
 
-test('signing out offline removes all data, the token and the photos', async () => {
+test('signing out offline removes all data, the token, photos and exports', async () => {
   const { session, services } = await createTestApp({ meals: [meal] });
   await services.photoFiles.save('photo.jpg', 'file:///photo.jpg');
+  await services.documents.shareCsv('journal.csv', 'date');
 
   await session.signOut();
 
   expect(await services.storage.getAllKeys()).toEqual([]);
   expect(await services.tokenStorage.getToken()).toBeNull();
   expect(await services.photoFiles.list()).toEqual([]);
+  expect(services.documents.sharedFiles).toEqual([]);
 });
 
 test('signing out revokes the session with its token', async () => {

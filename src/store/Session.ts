@@ -9,6 +9,7 @@ import {
   openAccountData,
   removeAccountData,
   type AccountData,
+  type AccountDataServices,
 } from './accountData';
 import { SESSION_KEY } from './storageKeys';
 import { readStoredSession, writeStoredSession } from './storedSession';
@@ -33,10 +34,8 @@ export interface SessionState {
   accountData?: AccountData;
 }
 
-interface SessionServices extends Pick<
-  Services,
-  'storage' | 'tokenStorage' | 'photoFiles'
-> {
+interface SessionServices extends AccountDataServices {
+  tokenStorage: Services['tokenStorage'];
   config: Pick<Services['config'], 'apiUrl'>;
 }
 

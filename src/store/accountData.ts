@@ -4,6 +4,8 @@ import { AccountStorage } from './AccountStorage';
 import { Journal } from './journal/Journal';
 import { getAccountPrefix, getSyncProgressKey } from './storageKeys';
 
+export type AccountDataServices = Pick<Services, 'storage' | 'photoFiles' | 'documents'>;
+
 /** Everything that the device holds for one account. */
 export interface AccountData {
   journal: Journal;
@@ -26,7 +28,7 @@ export async function closeAccountData(accountData?: AccountData): Promise<void>
 }
 
 export async function removeAccountData(
-  { storage, photoFiles }: Pick<Services, 'storage' | 'photoFiles'>,
+  { storage, photoFiles, documents }: AccountDataServices,
   accountId: string,
 ): Promise<void> {
   // The cursor goes first, so that an interrupted removal leads to a full download.
@@ -36,4 +38,5 @@ export async function removeAccountData(
     keys.filter((key) => key.startsWith(getAccountPrefix(accountId))),
   );
   await photoFiles.clear();
+  await documents.clear();
 }
