@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '../../components/ui/Divider';
+import { CardSlice } from '../../components/ui/CardSlice';
 import { Icon } from '../../components/ui/Icon';
 import { NumberText, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
@@ -9,8 +9,7 @@ import type { Stored, WeightEntry } from '../../domain/records';
 import type { WeightFormatter } from '../../domain/units';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
-import { createStyles } from '../../theme/createStyles';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 
 interface WeightRowProps {
   entry: Stored<WeightEntry>;
@@ -22,7 +21,6 @@ interface WeightRowProps {
   onPress: (entry: WeightEntry) => void;
 }
 
-/** The rows together form one card, because a recycling list cannot wrap them in one. */
 export function WeightRow({
   entry,
   previousEntry,
@@ -31,7 +29,6 @@ export function WeightRow({
   weightFormatter,
   onPress,
 }: WeightRowProps) {
-  const styles = useStyles();
   const dateText = useFormatters().formatRelativeDate(entry.date, currentDate);
   const weightText = weightFormatter.formatWeight(entry.kg);
   const changeText =
@@ -39,8 +36,7 @@ export function WeightRow({
   const isPending = entry.syncState === 'pending';
 
   return (
-    <View style={[styles.cell, isFirst && styles.first, !previousEntry && styles.last]}>
-      {!isFirst && <Divider />}
+    <CardSlice isFirst={isFirst} isLast={!previousEntry}>
       <Touchable
         label={[dateText, weightText, changeText, isPending && strings.common.pendingSync]
           .filter(Boolean)
@@ -60,28 +56,11 @@ export function WeightRow({
         </View>
         <Icon name="chevron-forward" color="textMuted" size={16} />
       </Touchable>
-    </View>
+    </CardSlice>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  cell: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
+const styles = StyleSheet.create({
   row: {
     minHeight: 52,
     flexDirection: 'row',
@@ -98,4 +77,4 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     columnGap: 10,
   },
-}));
+});
