@@ -23,9 +23,10 @@ const usage = `usage: mealjot COMMAND
   serve                       migrate the database and serve the API
   grant-pro ACCOUNT [PLAN]    add one period of Pro; PLAN is monthly or yearly (the default)
   revoke-pro ACCOUNT          end Pro now
+  delete-account ACCOUNT      delete the account with all its rows and photos
   rotate-epoch                make every phone resynchronize; the last step of a restore
 
-ACCOUNT is an email address or an account ID.`
+ACCOUNT is an email address or an account ID`
 
 // operatorCommand returns the line to print.
 type operatorCommand func(ctx context.Context, pool *pgxpool.Pool) (string, error)
@@ -50,6 +51,8 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return runOperatorCommand(ctx, grantPro(arguments[1], openapi.PlanYearly))
 	case len(arguments) == 2 && arguments[0] == "revoke-pro":
 		return runOperatorCommand(ctx, revokePro(arguments[1]))
+	case len(arguments) == 2 && arguments[0] == "delete-account":
+		return runOperatorCommand(ctx, deleteAccount(arguments[1]))
 	case len(arguments) == 1 && arguments[0] == "rotate-epoch":
 		return runOperatorCommand(ctx, rotateEpoch)
 	default:

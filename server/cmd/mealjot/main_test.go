@@ -1,6 +1,7 @@
 package main
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 	"time"
@@ -9,6 +10,7 @@ import (
 
 	"mealjot/server/internal/apitest"
 	"mealjot/server/internal/app"
+	"mealjot/server/internal/apperror"
 	"mealjot/server/internal/openapi"
 )
 
@@ -39,6 +41,15 @@ func TestRevokeProAcceptsAccountID(t *testing.T) {
 
 	require.NoError(t, err)
 	require.False(t, client.FetchAccount().Entitlement.Pro)
+}
+
+func TestDeleteAccountReachesSignedInPhone(t *testing.T) {
+	client := signUp(t)
+
+	err := runCommand(t.Context(), []string{"delete-account", client.Account.Email})
+
+	require.NoError(t, err)
+	client.Get("/account").RequireError(http.StatusUnauthorized, apperror.AccountDeleted)
 }
 
 func TestInvalidArgumentsChangeNothing(t *testing.T) {

@@ -36,6 +36,18 @@ func revokePro(emailOrID string) operatorCommand {
 	}
 }
 
+func deleteAccount(emailOrID string) operatorCommand {
+	return func(ctx context.Context, pool *pgxpool.Pool) (string, error) {
+		userID, err := findUser(ctx, pool, emailOrID)
+		if err != nil {
+			return "", err
+		}
+		// No job is triggered: a running server does the rest on its schedule.
+		deleter := account.Deleter{Accounts: &account.Service{Pool: pool, Now: time.Now}, OnDelete: func(context.Context) {}}
+		return "Deleted " + emailOrID + ".", deleter.Delete(ctx, userID)
+	}
+}
+
 // findUser accepts an ID because an account that signs in with Apple has no email address.
 func findUser(ctx context.Context, pool *pgxpool.Pool, emailOrID string) (uuid.UUID, error) {
 	// Whichever form does not parse stays zero, and matches no row.
