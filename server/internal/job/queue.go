@@ -16,8 +16,7 @@ import (
 )
 
 const (
-	concurrency       = 4
-	runTimeout        = 10 * time.Minute
+	concurrency       = 8
 	triggerTimeout    = time.Second
 	taskCheckInterval = 250 * time.Millisecond
 	// uniqueWindow merges the tasks that several instances schedule for the same minute.
@@ -29,7 +28,10 @@ type Job struct {
 	Name string
 	// Schedule is a cron expression in UTC.
 	Schedule string
-	Run      func(ctx context.Context) error
+	// Timeout is shorter than the interval, so that runs against an unresponsive service do not
+	// occupy every worker. The next run continues the work.
+	Timeout time.Duration
+	Run     func(ctx context.Context) error
 }
 
 // Queue schedules and runs jobs. It needs no connection to start, and reconnects by itself.
@@ -66,6 +68,8 @@ func (q *Queue) Start(jobs []Job, metrics *metrics.Metrics) error {
 		// Exports the counter at zero, so that its first increase is visible.
 		q.metrics.JobFailures.WithLabelValues(job.Name)
 		mux.HandleFunc(job.Name, func(ctx context.Context, _ *asynq.Task) error {
+			ctx, cancel := context.WithTimeout(ctx, job.Timeout)
+			defer cancel()
 			if err := job.Run(ctx); err != nil {
 				return err
 			}
@@ -105,5 +109,5 @@ func (q *Queue) reportFailure(ctx context.Context, task *asynq.Task, err error) 
 }
 
 func newTask(name string) *asynq.Task {
-	return asynq.NewTask(name, nil, asynq.MaxRetry(0), asynq.Timeout(runTimeout))
+	return asynq.NewTask(name, nil, asynq.MaxRetry(0))
 }

@@ -40,7 +40,7 @@ func newFixture(t *testing.T) *fixture {
 
 func (f *fixture) startJob(t *testing.T, schedule string, result error) {
 	t.Helper()
-	require.NoError(t, f.queue.Start([]job.Job{{Name: "test", Schedule: schedule, Run: func(context.Context) error {
+	require.NoError(t, f.queue.Start([]job.Job{{Name: "test", Schedule: schedule, Timeout: waitTimeout, Run: func(context.Context) error {
 		f.hasRun.Store(true)
 		return result
 	}}}, f.metrics))
@@ -76,6 +76,19 @@ func TestFailedRunIsCounted(t *testing.T) {
 	require.Eventually(t, func() bool {
 		return testutil.ToFloat64(f.metrics.JobFailures.WithLabelValues("test")) == 1
 	}, waitTimeout, pollInterval)
+}
+
+func TestRunIsCancelledAtItsTimeout(t *testing.T) {
+	f := newFixture(t)
+	require.NoError(t, f.queue.Start([]job.Job{{Name: "test", Schedule: "@yearly", Timeout: time.Millisecond, Run: func(ctx context.Context) error {
+		<-ctx.Done()
+		f.hasRun.Store(true)
+		return ctx.Err()
+	}}}, f.metrics))
+
+	f.queue.Trigger(t.Context(), "test")
+
+	require.Eventually(t, f.hasRun.Load, waitTimeout, pollInterval)
 }
 
 func TestStartRejectsInvalidSchedule(t *testing.T) {
