@@ -43,7 +43,7 @@ func (f *fixture) listTables(hasRows bool) []string {
 func (f *fixture) createFullAccounts() (passwordClient, appleClient *apitest.Client) {
 	f.t.Helper()
 	client := f.SignUp()
-	require.NoError(f.t, sample.Load(f.t.Context(), f.Journal, client.Account.ID, f.Clock.Now()))
+	require.NoError(f.t, sample.Load(f.t.Context(), f.App, client.Account.ID, f.Clock.Now()))
 	client.Post("/estimate", apitest.Object{"photoPath": client.CreatePhoto(), "mealType": "lunch", "requestId": uuid.NewString()})
 	f.requestReset(client.Account.Email)
 	appleClient = f.signInWithApple(f.issueAppleRequest("ann", nil))
