@@ -1,8 +1,13 @@
+import type { Page } from '@playwright/test';
+
 import { buildMeal } from '../src/testing/recordBuilders';
 import { openSettingsRow, switchToImperial } from './support/accountActions';
 import { openApp } from './support/openApp';
 import { expect, getButton, openTab, test } from './support/test';
 import { createTestUser } from './support/testUser';
+
+const readStorage = async (page: Page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 test('a denied permission reverts the reminder toggle and shows a note', async ({
   page,
@@ -42,6 +47,7 @@ test('deleting the account clears this phone and a second one', async ({
   const user = await createTestUser({ meals: [buildMeal()] });
   await openApp(secondPage, user);
   await expect(secondPage.getByRole('tab', { name: 'Today' })).toBeVisible();
+  expect(await readStorage(secondPage)).toContain(user.account.id);
   await openApp(page, user);
   await openSettingsRow(page, 'Delete account');
 
@@ -50,9 +56,5 @@ test('deleting the account clears this phone and a second one', async ({
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(getButton(secondPage, 'Create account')).toBeVisible();
-  await expect
-    .poll(async () =>
-      JSON.stringify(await secondPage.context().storageState({ indexedDB: true })),
-    )
-    .not.toContain(user.account.id);
+  await expect.poll(() => readStorage(secondPage)).not.toContain(user.account.id);
 });

@@ -62,7 +62,7 @@ function renderDay({ date, meals, totals }: DailyIntake, formatters: Formatters)
 
 /** Renders one table per day that has meals. */
 export function renderDays(days: readonly DailyIntake[], formatters: Formatters): Html {
-  return html`<section class="journal">
+  return html`<section>
     <h2>${report.journalHeading}</h2>
     ${days.map((day) => renderDay(day, formatters))}
   </section>`;

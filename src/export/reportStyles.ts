@@ -121,12 +121,6 @@ export const reportStyles = html`<style>
   .ruled tbody th {
     font-weight: 400;
   }
-  .journal {
-    break-before: page;
-  }
-  .journal h2 {
-    margin-top: 0;
-  }
   .day {
     margin-bottom: 16pt;
   }

@@ -164,7 +164,7 @@ export const settingsStrings = {
     creditsTitle: 'Credits',
     foodDataTitle: 'Food data',
     foodData:
-      'U.S. Department of Agriculture, Agricultural Research Service, National Nutrient Database for Standard Reference. Public domain.',
+      'U.S. Department of Agriculture, Agricultural Research Service, National Nutrient Database for Standard Reference (public domain). Dishes are estimated from typical recipes.',
     designTitle: 'Type and icons',
     design: 'Inter, under the SIL Open Font License. Ionicons, under the MIT License.',
     legalTitle: 'Legal',

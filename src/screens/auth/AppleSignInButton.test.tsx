@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAuthResponse } from '../../testing/createTestStores';
 import { renderApp } from '../../testing/renderApp';
@@ -13,7 +13,8 @@ const openWelcome = () =>
   renderApp({ account: null, standIns: { appleButton: 'shown' } });
 
 async function pressAppleButton() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Apple' }));
+  const button = await screen.findByRole('button', { name: 'Continue with Apple' });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openBirthYearSheet() {
