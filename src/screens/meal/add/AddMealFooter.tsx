@@ -25,7 +25,7 @@ export function AddMealFooter({
 }: AddMealFooterProps) {
   const { freeEstimateUsed, entitlement } = useAccount();
   const isOnline = useIsOnline();
-  const isCompact = useIsCompactLayout() && !isEstimating;
+  const isCompact = useIsCompactLayout();
   const text = strings.meal.add;
   const buttonStyle = isCompact && styles.compactButton;
   return (

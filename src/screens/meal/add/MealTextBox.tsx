@@ -32,6 +32,8 @@ const MAX_LENGTH = LIMITS.sourceTextLength.max;
 const MAX_PASTE_LENGTH = 10 * MAX_LENGTH;
 /** The counter can take a line of its own, so the compact layout shows it late. */
 const COMPACT_COUNTER_THRESHOLD = 0.8 * MAX_LENGTH;
+/** About two lines on a narrow phone. */
+const SHORT_TEXT_LENGTH = 40;
 
 interface MealTextBoxProps {
   draft: MealDraft;
@@ -90,7 +92,11 @@ export function MealTextBox({ draft, isInputMissing }: MealTextBoxProps) {
           onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, isCompact && styles.compactInput]}
+          style={[
+            styles.input,
+            isCompact && styles.compactInput,
+            length > SHORT_TEXT_LENGTH && styles.longInput,
+          ]}
         />
         <PhotoPreview photoPath={draft.photoPath} capture={photo} />
         <View style={styles.controls}>
@@ -119,6 +125,7 @@ const useStyles = createStyles(({ colors }) => ({
   invalid: { borderColor: colors.danger },
   input: { minHeight: 108, maxHeight: 216 },
   compactInput: { minHeight: 54, maxHeight: 108 },
+  longInput: { minHeight: 108 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
