@@ -5,6 +5,6 @@ export const FAKE_CONFIG: AppConfig = {
   termsUrl: 'https://mealjot.test/terms',
   privacyUrl: 'https://mealjot.test/privacy',
   manageSubscriptionUrl: 'https://mealjot.test/subscription',
-  aiProviderName: 'Example AI',
+  aiProviderName: 'Mealjot Dev AI',
   appVersion: '1.0.0',
 };

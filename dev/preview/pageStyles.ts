@@ -11,6 +11,9 @@ const PHONE_FRAME_CSS = `
       border-radius: 24px;
       box-shadow: 0 12px 48px rgb(15 23 42 / 25%);
     }
+    [style*='safe-area-inset-top'] {
+      padding: 16px 0 8px !important;
+    }
   }
   /* The app draws its own focus border around text fields. */
   input, textarea { outline: none; }`;
