@@ -86,7 +86,7 @@ export const mealStrings = {
     useKcal: (kcal: string) => `Use ${kcal}`,
     portions: 'Common portions',
     loggedBefore: 'logged before',
-    catalogCredit: 'Based on USDA FoodData Central',
+    catalogCredit: 'Data: USDA Standard Reference. Dishes are from typical recipes.',
     catalogOffline: 'Food search needs internet. You can type the numbers below.',
     catalogError: 'Food search isn’t available. You can type the numbers below.',
     noMatches: 'No matching food. You can type the numbers below.',

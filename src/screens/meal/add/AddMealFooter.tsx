@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
@@ -26,11 +27,12 @@ export function AddMealFooter({
   const { freeEstimateUsed, entitlement } = useAccount();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactLayout();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const text = strings.meal.add;
   const buttonStyle = isCompact && styles.compactButton;
   return (
     <>
-      {!isEntitlementCurrent(entitlement) && !isEstimating && (
+      {!isEntitlementCurrent(entitlement) && !isEstimating && !isKeyboardVisible && (
         <Text variant="caption" color="textMuted" isCentered>
           {freeEstimateUsed ? text.proNeeded : text.freeEstimate}
         </Text>

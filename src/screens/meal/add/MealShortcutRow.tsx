@@ -9,6 +9,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { ColorName } from '../../../theme/colors';
 import { useTheme } from '../../../theme/theme';
 import { radii, spacing } from '../../../theme/tokens';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface MealShortcutRowProps {
   title: string;
@@ -34,9 +35,14 @@ export function MealShortcutRow({
   onPress,
 }: MealShortcutRowProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const kcal = useFormatters().formatKcal(sumNutrients(items).kcal);
   return (
-    <Touchable label={formatLabel(title, kcal)} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={formatLabel(title, kcal)}
+      onPress={onPress}
+      style={[styles.row, isCompact && styles.compactRow]}
+    >
       <Icon name={icon} color={iconColor} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={1}>
@@ -60,6 +66,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  compactRow: { paddingVertical: spacing.xs },
   texts: { flex: 1 },
   action: { padding: spacing.sm, borderRadius: radii.full },
 });
