@@ -72,3 +72,19 @@ test('swiping a favorite reveals Delete and does not log it', async ({ page }) =
   await getButton(page, 'Back').click();
   await expect(page.getByText('Your journal is empty')).toBeVisible();
 });
+
+test('the Journal keeps its scroll position while a meal is open', async ({ page }) => {
+  const meals = listDates('2026-01-01', '2026-01-20').map((localDate) =>
+    buildMeal({ localDate }),
+  );
+  await openApp(page, await createTestUser({ meals }));
+  await openTab(page, 'Journal');
+  await getButton(page, /^Tue, Jan 20/).hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(getButton(page, /^Thu, Jan 1,/)).toBeInViewport();
+
+  await page.mouse.click(195, 500);
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Thu, Jan 1,/)).toBeInViewport();
+});

@@ -3,7 +3,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MealRowSkeleton } from '../../components/nutrition/MealRow';
+import { MealRow, MealRowSkeleton } from '../../components/nutrition/MealRow';
+import { CardSlice } from '../../components/ui/CardSlice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TAB_CONTENT_INSET } from '../../components/ui/Screen';
 import type { LocalDate } from '../../domain/dates';
@@ -15,7 +16,6 @@ import { useTargets } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 import { DayHeader } from './DayHeader';
 import type { JournalFilter, JournalRow } from './journalRows';
-import { MealEntry } from './MealEntry';
 import { useJournalRows } from './useJournalRows';
 
 interface JournalListProps {
@@ -68,11 +68,13 @@ export const JournalList = memo(function JournalList({
           onPress={openDay}
         />
       ) : (
-        <MealEntry
-          row={row}
-          favoriteName={favoriteNames.get(row.meal.favoriteId)}
-          onPress={openMeal}
-        />
+        <CardSlice isFirst={row.isFirst} isLast={row.isLast}>
+          <MealRow
+            meal={row.meal}
+            favoriteName={favoriteNames.get(row.meal.favoriteId)}
+            onPress={openMeal}
+          />
+        </CardSlice>
       ),
     [currentDate, targetKcal, favoriteNames, openDay, openMeal],
   );
