@@ -1,5 +1,5 @@
 import { addDays, listDates } from '../src/domain/dates';
-import { buildFavorite, buildMeal } from '../src/testing/recordBuilders';
+import { buildFavorite, buildMeal, buildMealItem } from '../src/testing/recordBuilders';
 import { openApp } from './support/openApp';
 import { expect, getButton, openTab, test } from './support/test';
 import { createTestUser } from './support/testUser';
@@ -74,16 +74,18 @@ test('swiping a favorite reveals Delete and does not log it', async ({ page }) =
 });
 
 test('the Journal keeps its scroll position while a meal is open', async ({ page }) => {
-  const meals = listDates('2026-01-01', '2026-01-20').map((localDate) =>
-    buildMeal({ localDate }),
-  );
+  const items = [buildMealItem({ name: 'Oldest meal' })];
+  const meals = [
+    buildMeal({ localDate: '2026-01-01', items }),
+    ...listDates('2026-01-02', '2026-01-20').map((localDate) => buildMeal({ localDate })),
+  ];
   await openApp(page, await createTestUser({ meals }));
   await openTab(page, 'Journal');
   await getButton(page, /^Tue, Jan 20/).hover();
   await page.mouse.wheel(0, 5000);
   await expect(getButton(page, /^Thu, Jan 1,/)).toBeInViewport();
 
-  await page.mouse.click(195, 500);
+  await getButton(page, /^Oldest meal/).click();
   await getButton(page, 'Back').click();
 
   await expect(getButton(page, /^Thu, Jan 1,/)).toBeInViewport();

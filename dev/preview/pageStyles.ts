@@ -18,6 +18,15 @@ const PHONE_FRAME_CSS = `
   /* The app draws its own focus border around text fields. */
   input, textarea { outline: none; }`;
 
+// On a phone, a covered screen or inactive tab keeps its layout. The navigators' web versions
+// use display: none, where a list measures every row as 0 high and so renders all of them.
+const COVERED_SCREEN_CSS = `
+  #root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+    opacity: 0;
+  }`;
+
 // A page cannot set env(safe-area-inset-*), so this overrides the padding that uses it.
 const SAFE_AREA_CSS = `
   [style*='safe-area-inset-top'] { padding: 47px 0 34px !important; }
@@ -30,7 +39,7 @@ export function installPageStyles(): void {
   const style = document.head.appendChild(document.createElement('style'));
   const updateStyles = () => {
     const hasSafeArea = getStandInSettings().safeArea === 'phone';
-    style.textContent = PHONE_FRAME_CSS + (hasSafeArea ? SAFE_AREA_CSS : '');
+    style.textContent = PHONE_FRAME_CSS + COVERED_SCREEN_CSS + (hasSafeArea ? SAFE_AREA_CSS : '');
   };
   updateStyles();
   useStandInSettings.subscribe(updateStyles);
