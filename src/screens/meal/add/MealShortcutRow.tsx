@@ -68,5 +68,11 @@ const styles = StyleSheet.create({
   },
   compactRow: { paddingVertical: spacing.xs },
   texts: { flex: 1 },
-  action: { padding: spacing.sm, borderRadius: radii.full },
+  action: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
 });
