@@ -20,7 +20,11 @@ import (
 	"mealjot/server/migrations"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// Above the number of distinct statements. Each connection allocates its caches in full.
+	statementCacheSize = 128
+)
 
 // Querier is a pool or a transaction.
 type Querier interface {
@@ -36,6 +40,8 @@ func Open(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Poo
 	}
 	config.MaxConns = poolSize
 	config.ConnConfig.ConnectTimeout = connectTimeout
+	config.ConnConfig.StatementCacheCapacity = statementCacheSize
+	config.ConnConfig.DescriptionCacheCapacity = statementCacheSize
 
 	db := stdlib.OpenDB(*config.ConnConfig)
 	if err := errors.Join(Migrate(ctx, db), db.Close()); err != nil {

@@ -26,7 +26,7 @@ type candidateGroup struct {
 
 // Push stores each valid record of request that is later than the stored one. The number of
 // database round trips does not depend on the number of records: one if all are written, which
-// also checks that session is active, and at most three otherwise.
+// also checks that session is active, and at most three otherwise. Push empties request.
 func (s *Service) Push(ctx context.Context, session account.Session, request openapi.PushRequest) ([]openapi.PushResult, error) {
 	deviceID, _ := request["deviceId"].(string)
 	if err := s.deviceIDSchema.VisitJSON(deviceID); err != nil {
@@ -38,6 +38,8 @@ func (s *Service) Push(ctx context.Context, session account.Session, request ope
 	}
 	results := make([]openapi.PushResult, recordCount)
 	groups := s.parseRecords(request, results)
+	// The decoded JSON is several times the size of the records; free it before waiting for a commit.
+	clear(request)
 	written, err := s.writeRecords(ctx, session, deviceID, groups)
 	if err != nil {
 		// The commit may have succeeded without its acknowledgement arriving.
