@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../components/ui/Icon';
@@ -19,16 +20,49 @@ const ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
   Settings: { active: 'settings', inactive: 'settings-outline' },
 };
 
+interface TabButtonProps {
+  name: TabName;
+  routeKey: string | undefined;
+  isActive: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButton({
+  name,
+  routeKey,
+  isActive,
+  navigation,
+}: TabButtonProps) {
+  const styles = useStyles();
+  const color = isActive ? 'primary' : 'textMuted';
+  // Pressing Today drops its `date` parameter, which returns it to the current day.
+  const selectTab = useSelectionHandler(() => {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  });
+  return (
+    <Touchable
+      label={strings.common.tabs[name]}
+      role="tab"
+      aria-selected={isActive}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <Icon
+        name={ICONS[name][isActive ? 'active' : 'inactive']}
+        color={color}
+        size={23}
+      />
+      <Text variant="tab" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>
+        {strings.common.tabs[name]}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const activeRoute = state.routes[state.index];
-
-  // Pressing Today drops its `date` parameter, which returns it to the current day.
-  const selectTab = useSelectionHandler((name: TabName) => {
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
-  });
 
   // The meal is added to the day that Today shows, if Today is the active tab.
   const openAddMeal = useSelectionHandler(() =>
@@ -38,28 +72,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     ),
   );
 
-  function renderTab(name: TabName) {
-    const isActive = activeRoute?.name === name;
-    const color = isActive ? 'primary' : 'textMuted';
-    return (
-      <Touchable
-        label={strings.common.tabs[name]}
-        role="tab"
-        aria-selected={isActive}
-        onPress={() => selectTab(name)}
-        style={styles.tab}
-      >
-        <Icon
-          name={ICONS[name][isActive ? 'active' : 'inactive']}
-          color={color}
-          size={23}
-        />
-        <Text variant="tab" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>
-          {strings.common.tabs[name]}
-        </Text>
-      </Touchable>
-    );
-  }
+  const renderTab = (name: TabName) => (
+    <TabButton
+      name={name}
+      routeKey={state.routes.find((route) => route.name === name)?.key}
+      isActive={activeRoute?.name === name}
+      navigation={navigation}
+    />
+  );
 
   return (
     <View style={styles.container}>

@@ -83,7 +83,12 @@ export const MealRow = memo(function MealRow({
 
 export function MealRowSkeleton() {
   return (
-    <View role="progressbar" aria-label={strings.common.loading} style={styles.row}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={strings.common.loading}
+      style={styles.row}
+    >
       <Skeleton width={sizes.iconTile} height={sizes.iconTile} radius={radii.field} />
       <View style={[styles.body, styles.skeletonBody]}>
         <Skeleton width="70%" />

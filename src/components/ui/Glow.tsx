@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -13,7 +13,7 @@ interface GlowProps {
 }
 
 /** A soft green light behind the parent's content, at its top right by default. */
-export function Glow({
+export const Glow = memo(function Glow({
   centerX = 100,
   centerY = 0,
   radiusX = 45,
@@ -41,7 +41,7 @@ export function Glow({
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
 
 import type { ColorName } from '../../theme/colors';
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

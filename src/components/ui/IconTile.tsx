@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { createTint, type ColorName } from '../../theme/colors';
@@ -11,7 +12,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   color = 'primary',
   size = sizes.iconTile,
@@ -31,4 +32,4 @@ export function IconTile({
       <Icon name={icon} color={color} size={Math.round(size / 2)} />
     </View>
   );
-}
+});

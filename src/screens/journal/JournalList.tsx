@@ -9,16 +9,19 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { TAB_CONTENT_INSET } from '../../components/ui/Screen';
 import type { LocalDate } from '../../domain/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useFavoriteNames } from '../../hooks/useFavoriteNames';
+import type { FavoriteNames } from '../../hooks/useFavoriteNames';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useTargets } from '../../store/journalHooks';
+import { useTargets, type MealMonth } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 import { DayHeader } from './DayHeader';
 import type { JournalFilter, JournalRow } from './journalRows';
 import { useJournalRows } from './useJournalRows';
 
 interface JournalListProps {
+  months: readonly MealMonth[];
+  isLoaded: boolean;
+  favoriteNames: FavoriteNames;
   filter: JournalFilter;
   onClearFilter: () => void;
 }
@@ -27,17 +30,16 @@ const getRowKey = (row: JournalRow) => row.key;
 const getRowType = (row: JournalRow) => row.type;
 
 export const JournalList = memo(function JournalList({
+  months,
+  isLoaded,
+  favoriteNames,
   filter,
   onClearFilter,
 }: JournalListProps) {
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
-  const favoriteNames = useFavoriteNames();
   const { kcal: targetKcal } = useTargets();
-  const { rows, isLoaded, isJournalEmpty, loadNextPage } = useJournalRows(
-    filter,
-    favoriteNames,
-  );
+  const { rows, loadNextPage } = useJournalRows(months, filter, favoriteNames);
   const listRef = useRef<FlashListRef<JournalRow>>(null);
   const { empty, noResults } = strings.journal;
 
@@ -79,25 +81,26 @@ export const JournalList = memo(function JournalList({
     [currentDate, targetKcal, favoriteNames, openDay, openMeal],
   );
 
-  const emptyState = isJournalEmpty ? (
-    <EmptyState
-      icon="book"
-      title={empty.title}
-      message={empty.message}
-      action={{
-        label: empty.action,
-        icon: 'add',
-        onPress: () => navigation.navigate('AddMeal'),
-      }}
-    />
-  ) : (
-    <EmptyState
-      icon="search"
-      title={noResults.title}
-      message={noResults.message}
-      action={{ label: noResults.action, onPress: onClearFilter }}
-    />
-  );
+  const emptyState =
+    months.length === 0 ? (
+      <EmptyState
+        icon="book"
+        title={empty.title}
+        message={empty.message}
+        action={{
+          label: empty.action,
+          icon: 'add',
+          onPress: () => navigation.navigate('AddMeal'),
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon="search"
+        title={noResults.title}
+        message={noResults.message}
+        action={{ label: noResults.action, onPress: onClearFilter }}
+      />
+    );
 
   return (
     <FlashList

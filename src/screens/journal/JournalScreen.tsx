@@ -1,12 +1,14 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
+import { useFavoriteNames } from '../../hooks/useFavoriteNames';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useAllMeals } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 import { JournalList } from './JournalList';
 import type { JournalFilter } from './journalRows';
@@ -17,8 +19,16 @@ const NO_FILTER: JournalFilter = { query: '' };
 export function JournalScreen() {
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
-  // The list follows in a render of lower priority, so typing never waits for it.
-  const deferredFilter = useDeferredValue(filter);
+  const { months, isLoaded } = useAllMeals();
+  const favoriteNames = useFavoriteNames();
+  // The list follows in a render of lower priority, so neither typing nor a save on another
+  // screen waits for it.
+  const listProps = useDeferredValue(
+    useMemo(
+      () => ({ months, isLoaded, favoriteNames, filter }),
+      [months, isLoaded, favoriteNames, filter],
+    ),
+  );
   const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
 
   return (
@@ -48,7 +58,7 @@ export function JournalScreen() {
         value={filter.mealType}
         onChange={(mealType) => setFilter({ ...filter, mealType })}
       />
-      <JournalList filter={deferredFilter} onClearFilter={clearFilter} />
+      <JournalList {...listProps} onClearFilter={clearFilter} />
     </Screen>
   );
 }

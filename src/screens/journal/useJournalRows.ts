@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { FavoriteNames } from '../../hooks/useFavoriteNames';
-import { useAllMeals, type MealMonth } from '../../store/journalHooks';
+import type { MealMonth } from '../../store/journalHooks';
 import { getMonthIndex, listJournalRows, type JournalFilter } from './journalRows';
 
-const DAYS_PER_PAGE = 30;
+const DAYS_PER_PAGE = 14;
 
 /** Indexes one month per task, so that the first keystroke does not index ten years. */
 function useBackgroundIndexing(months: readonly MealMonth[]): void {
@@ -19,8 +19,11 @@ function useBackgroundIndexing(months: readonly MealMonth[]): void {
   }, [months]);
 }
 
-export function useJournalRows(filter: JournalFilter, favoriteNames: FavoriteNames) {
-  const { months, isLoaded } = useAllMeals();
+export function useJournalRows(
+  months: readonly MealMonth[],
+  filter: JournalFilter,
+  favoriteNames: FavoriteNames,
+) {
   const [paging, setPaging] = useState({ filter, dayCount: DAYS_PER_PAGE });
   const dayCount = paging.filter === filter ? paging.dayCount : DAYS_PER_PAGE;
   const { rows, hasMore } = useMemo(
@@ -31,8 +34,6 @@ export function useJournalRows(filter: JournalFilter, favoriteNames: FavoriteNam
 
   return {
     rows,
-    isLoaded,
-    isJournalEmpty: months.length === 0,
     loadNextPage: () => {
       if (hasMore) setPaging({ filter, dayCount: dayCount + DAYS_PER_PAGE });
     },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { Banner } from '../../components/ui/Banner';
@@ -31,9 +31,11 @@ export function TodayScreen({ route, navigation: tabNavigation }: TabProps<'Toda
   const { empty, sessionExpired } = strings.today;
 
   // The current day is stored as no date, so that the screen moves on at midnight.
-  function selectDate(nextDate: LocalDate) {
-    tabNavigation.setParams({ date: nextDate === currentDate ? undefined : nextDate });
-  }
+  const selectDate = useCallback(
+    (nextDate: LocalDate) =>
+      tabNavigation.setParams({ date: nextDate === currentDate ? undefined : nextDate }),
+    [tabNavigation, currentDate],
+  );
 
   return (
     <Screen

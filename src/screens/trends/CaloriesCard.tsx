@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CalorieBars } from '../../components/charts/CalorieBars';
@@ -26,7 +26,7 @@ interface CaloriesCardProps {
   currentDate: LocalDate;
 }
 
-export function CaloriesCard({
+export const CaloriesCard = memo(function CaloriesCard({
   week,
   averageKcal,
   previousAverageKcal,
@@ -99,7 +99,7 @@ export function CaloriesCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },

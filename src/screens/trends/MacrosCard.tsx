@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MacroFigure } from '../../components/nutrition/MacroFigure';
@@ -8,7 +9,7 @@ import { MACROS, type Macros } from '../../domain/nutrition';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 
-export function MacrosCard({ average }: { average: Macros }) {
+export const MacrosCard = memo(function MacrosCard({ average }: { average: Macros }) {
   return (
     <Card style={styles.card}>
       <SectionHeader title={strings.trends.macros} />
@@ -20,7 +21,7 @@ export function MacrosCard({ average }: { average: Macros }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },

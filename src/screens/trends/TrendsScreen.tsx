@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -26,10 +26,10 @@ interface WeekCardsProps {
 
 function WeekCards({ startDate, endDate, currentDate }: WeekCardsProps) {
   const navigation = useAppNavigation();
-  const week = useIntakeSummary(startDate, endDate);
-  const previousWeek = useIntakeSummary(
-    addDays(startDate, -DAYS_PER_WEEK),
-    addDays(startDate, -1),
+  // Deferred, so that a save on another screen does not wait for the chart.
+  const week = useDeferredValue(useIntakeSummary(startDate, endDate));
+  const previousWeek = useDeferredValue(
+    useIntakeSummary(addDays(startDate, -DAYS_PER_WEEK), addDays(startDate, -1)),
   );
 
   if (!week) {

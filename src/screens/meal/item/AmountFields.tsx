@@ -24,17 +24,16 @@ const MIN_PAIR_WIDTH = 160;
 
 interface AmountFieldsProps {
   itemForm: ItemFormState;
-  onFocus: () => void;
 }
 
-export function AmountFields({ itemForm, onFocus }: AmountFieldsProps) {
+export function AmountFields({ itemForm }: AmountFieldsProps) {
   const { control } = itemForm.form;
   const { errors } = useFormState({ control });
   const { fontScale } = useWindowDimensions();
   const { formatKcal, formatNumber } = useFormatters();
   const text = strings.meal.item;
   const hintKcal = getKcalHint(itemForm.amounts);
-  const fieldProps = { control, onFocus, isErrorTextHidden: true, style: styles.field };
+  const fieldProps = { control, isErrorTextHidden: true, style: styles.field };
   const numberProps = {
     ...fieldProps,
     inputMode: 'decimal',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Food } from '../../../api/foods';
@@ -36,7 +37,10 @@ function getNote({ pastItems, foods, catalogStatus }: FoodSuggestionResults) {
   return catalogStatus === 'success' && pastItems.length === 0 ? noMatches : undefined;
 }
 
-export function FoodSuggestions({ searchText, onSelect }: FoodSuggestionsProps) {
+export const FoodSuggestions = memo(function FoodSuggestions({
+  searchText,
+  onSelect,
+}: FoodSuggestionsProps) {
   const results = useFoodSuggestions(searchText);
   const suggestions: Suggestion[] = [
     ...results.pastItems.map((item) => ({
@@ -72,7 +76,7 @@ export function FoodSuggestions({ searchText, onSelect }: FoodSuggestionsProps) 
       )}
     </>
   );
-}
+});
 
 interface SuggestionRowProps extends Pick<FoodSuggestionsProps, 'onSelect'> {
   suggestion: Suggestion;
