@@ -106,7 +106,8 @@ const config: ExpoConfig = {
       { cameraPermission, microphonePermission, barcodeScannerEnabled: false },
     ],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
-    'expo-localization',
+    // The text is English, so the layout must not mirror on an Arabic or Hebrew phone.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#137536' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['@bittingz/expo-widgets', widgetOptions],
@@ -114,6 +115,8 @@ const config: ExpoConfig = {
     './plugins/withoutPushEntitlement',
     './plugins/withAsyncStorageSize',
     './plugins/withLegacyCameraStorage',
+    ['./plugins/withAndroidAccentColor', { light: '#137536', dark: '#4BE277' }],
+    './plugins/withReleaseSettingsCheck',
   ],
 };
 

@@ -7,6 +7,12 @@ import { before, test } from 'node:test';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const DEVELOPMENT_SOURCE = /^\/?(dev|e2e|src\/testing)\//;
+const EXAMPLE_SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
+  EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+  EXPO_PUBLIC_AI_PROVIDER_NAME: 'Example AI',
+};
 
 function listBundleSources(platform: string): string[] {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
@@ -22,7 +28,9 @@ function listBundleSources(platform: string): string[] {
 
 before(() => {
   const options = ['-p', 'ios', '-p', 'android', '--source-maps'];
-  execFileSync('expo', ['export', ...options, '--output-dir', OUTPUT_DIRECTORY]);
+  execFileSync('expo', ['export', ...options, '--output-dir', OUTPUT_DIRECTORY], {
+    env: { ...process.env, ...EXAMPLE_SETTINGS },
+  });
 });
 
 for (const platform of ['ios', 'android']) {
