@@ -81,5 +81,8 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native'] },
   },
-  { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['jest.setup*.js'],
+    languageOptions: { globals: { afterEach: 'readonly', jest: 'readonly' } },
+  },
 ]);
