@@ -48,6 +48,7 @@ export function createFakeServices(initialSettings: Partial<StandInSettings> = {
     DateTimePicker: FakeDateTimePicker,
     systemSettings: createFakeSystemSettings(),
     haptics: { notifySelection() {}, notifySuccess() {} },
+    screenReader: { moveFocus() {} },
   } satisfies Services;
 
   return { ...services, settings };

@@ -55,5 +55,6 @@ export function createPreviewServices(): Services {
     DateTimePicker: PreviewDateTimePicker,
     systemSettings: browserSystemSettings,
     haptics: { notifySelection() {}, notifySuccess() {} },
+    screenReader: { moveFocus() {} },
   };
 }

@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 export type Unsubscribe = () => void;
 
 export interface DeviceLocale {
@@ -47,4 +49,9 @@ export interface SystemSettings {
 export interface Haptics {
   notifySelection(): void;
   notifySuccess(): void;
+}
+
+export interface ScreenReader {
+  /** Moves the VoiceOver or TalkBack cursor to `view`. Does nothing when both are off. */
+  moveFocus(view: HostInstance): void;
 }

@@ -11,6 +11,7 @@ import type {
   Documents,
   Haptics,
   Network,
+  ScreenReader,
   SystemSettings,
   Widget,
 } from './device';
@@ -38,4 +39,5 @@ export interface Services {
   DateTimePicker: DateTimePickerComponent;
   systemSettings: SystemSettings;
   haptics: Haptics;
+  screenReader: ScreenReader;
 }

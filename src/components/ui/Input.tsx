@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
 import { typography, type TextVariant } from '../../theme/typography';
@@ -22,6 +22,8 @@ export function Input({ label, variant = 'field', style, ...props }: InputProps)
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
+      // iOS takes the cursor color from this prop; Android would paint an opaque highlight.
+      selectionColor={Platform.select({ ios: colors.primary })}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       // iOS adds a Done bar to a number pad only when it has a return key type.
       returnKeyType={props.multiline ? 'default' : 'done'}

@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import { useLayoutEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -16,15 +17,23 @@ export interface SheetProps extends SheetPanelProps {
  * inside the sheet, or its cursor jumps.
  */
 export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet(props: SheetPanelProps) {
+  const sheetId = useId();
+  // A tap on the reminder can push another screen while the sheet is open.
+  const isScreenFocused = useIsFocused();
+
   // This runs before the content mounts, so an input with autoFocus keeps its keyboard.
   useLayoutEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+    Keyboard.dismiss();
+  }, []);
 
-  if (!isOpen) return null;
   return (
     <Portal>
-      <SheetPanel {...props} />
+      {/* The host renders its portals as a list and adds no keys of its own. */}
+      <SheetPanel key={sheetId} {...props} isVisible={isScreenFocused} />
     </Portal>
   );
 }

@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -14,6 +14,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { strings } from '../../i18n';
 import { createStyles } from '../../theme/createStyles';
 import { durationsMs, radii, spacing } from '../../theme/tokens';
@@ -34,6 +35,7 @@ export interface SheetPanelProps {
 
 const DISMISS_DISTANCE = 80;
 
+/** While `isVisible` is false, the content stays mounted and keeps its state. */
 export function SheetPanel({
   title,
   subtitle,
@@ -41,11 +43,14 @@ export function SheetPanel({
   action,
   onClose,
   children,
-}: SheetPanelProps) {
+  isVisible,
+}: SheetPanelProps & { isVisible: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCovered = useIsSheetCovered(useId());
-  useAndroidBack(onClose);
+  const isCovered = useIsSheetCovered(isVisible);
+  const isActive = isVisible && !isCovered;
+  const titleRef = useScreenReaderFocus(isActive);
+  useAndroidBack(onClose, isVisible);
 
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
@@ -62,12 +67,14 @@ export function SheetPanel({
 
   return (
     <>
-      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.backdrop} />
+      {isVisible && (
+        <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.backdrop} />
+      )}
       <Animated.View
         entering={SlideInDown.duration(durationsMs.medium)}
         exiting={SlideOutDown.duration(durationsMs.medium)}
-        aria-hidden={isCovered}
-        style={styles.layer}
+        aria-hidden={!isActive}
+        style={[styles.layer, !isVisible && styles.hidden]}
       >
         <KeyboardAvoidingView
           behavior="padding"
@@ -91,7 +98,12 @@ export function SheetPanel({
                 <View style={styles.handle} />
                 <View style={styles.titleRow}>
                   <View style={styles.fill}>
-                    <Text role="heading" variant="heading" isCentered={isTitleCentered}>
+                    <Text
+                      ref={titleRef}
+                      role="heading"
+                      variant="heading"
+                      isCentered={isTitleCentered}
+                    >
                       {title}
                     </Text>
                     {!!subtitle && (
@@ -119,6 +131,7 @@ export function SheetPanel({
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   layer: { position: 'absolute', inset: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   fill: { flex: 1 },
   panel: {
     flexShrink: 1,

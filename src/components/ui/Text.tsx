@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
@@ -9,6 +10,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export const MAX_FONT_SCALE = 2;

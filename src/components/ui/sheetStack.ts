@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
 const useSheetStack = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
@@ -7,14 +7,16 @@ export function useHasOpenSheet(): boolean {
   return useSheetStack(({ sheetIds }) => sheetIds.length > 0);
 }
 
-/** Registers an open sheet, and reports whether a later one covers it. */
-export function useIsSheetCovered(sheetId: string): boolean {
+/** Registers a sheet while `isVisible`, and reports whether a later one covers it. */
+export function useIsSheetCovered(isVisible: boolean): boolean {
+  const sheetId = useId();
   useEffect(() => {
+    if (!isVisible) return;
     useSheetStack.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
     return () =>
       useSheetStack.setState(({ sheetIds }) => ({
         sheetIds: sheetIds.filter((id) => id !== sheetId),
       }));
-  }, [sheetId]);
+  }, [sheetId, isVisible]);
   return useSheetStack(({ sheetIds }) => sheetIds.slice(0, -1).includes(sheetId));
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -75,17 +76,23 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const styles = useStyles();
   return (
-    <Toast
-      config={toastConfig}
-      type="message"
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    // The library avoids the keyboard on iOS only; an edge-to-edge Android window does not resize.
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
+      <Toast
+        config={toastConfig}
+        type="message"
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      />
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyles(({ colors, colorScheme, shadows }) => ({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: 52,

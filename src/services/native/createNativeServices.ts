@@ -14,13 +14,18 @@ import { readDeviceLocale } from './locale';
 import { createNetwork } from './network';
 import { photoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
-import { recordingFiles } from './recordingFiles';
+import { recordingFiles, removeAllRecordings } from './recordingFiles';
 import { createReminders } from './reminders';
+import { screenReader } from './screenReader';
 import { systemSettings } from './systemSettings';
 import { createTokenStorage } from './tokenStorage';
 import { widget } from './widget';
 
 export function createNativeServices(config: AppConfig): Services {
+  // A recording outlives its screen only if the process was killed. A failure here must not
+  // stop the launch, and the next one tries again.
+  removeAllRecordings().catch(() => {});
+
   return {
     config,
     locale: readDeviceLocale(),
@@ -39,5 +44,6 @@ export function createNativeServices(config: AppConfig): Services {
     DateTimePicker,
     systemSettings,
     haptics,
+    screenReader,
   };
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { photoFiles } from './photoFiles';
@@ -25,6 +25,17 @@ test('moves a photo from the cache to the documents directory', async () => {
 
   expect(await photoFiles.getUri('a.jpg')).toBe(`${Paths.document.uri}photos/a.jpg`);
   expect(new File(Paths.cache, 'encoded.jpg').exists).toBe(false);
+});
+
+test("removes the picker's full-size copy", async () => {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  directory.create();
+  const original = new File(directory, 'original.jpg');
+  original.create();
+
+  await savePhoto('a.jpg');
+
+  expect(original.exists).toBe(false);
 });
 
 test('seeds the image cache under the photoPath', async () => {

@@ -13,6 +13,8 @@ export const photoFiles: PhotoFiles = {
     getDirectory().create({ idempotent: true });
     const file = getFile(photoPath);
     await new File(sourceUri).move(file);
+    // expo-image-picker keeps a full-size copy here, with the location in its EXIF data.
+    deleteIfExists(new Directory(Paths.cache, 'ImagePicker'));
     // Keeps the photo visible offline after sync has removed the file. Without the cache
     // entry it is downloaded again, so a failure is harmless.
     Image.writeToCacheAsync(file.uri, photoPath).catch(() => {});
