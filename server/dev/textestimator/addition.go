@@ -17,6 +17,8 @@ var (
 	// mixInTerms name what is baked into the foods of mixedTerms: "brownie with walnuts".
 	mixInTerms = newTermSet("nuts almonds walnuts pecans peanuts hazelnuts raisins chips frosting icing")
 	mixedTerms = newTermSet("bar cookie brownie muffin cake cupcake doughnut")
+	// sweetenerTerms add much energy and little weight.
+	sweetenerTerms = newTermSet("sugar honey syrup")
 	// friedTerms mark foods whose nutrients include their cooking fat.
 	friedTerms = newTermSet("fried scrambled omelette")
 )
@@ -40,11 +42,14 @@ func (b *mealBuilder) addAddition(match foodMatch, current *phrase) {
 	case ingredient != nil && ingredient.Food != match.food && replaceableNouns[findNoun(match.food)] && !slices.Equal(collectTerms(match.words), []string{findNoun(match.food)}):
 		grams := max(base.subtractIngredient(ingredient), min(portion.Grams, minReplacementGrams))
 		portion = catalog.Portion{Amount: catalog.RoundToTenth(grams), Unit: "g", Grams: grams}
+	case head == "water" && slices.Contains(catalog.ExtractTerms(base.name), head):
+		// The name already has it: "Tuna, canned in water".
+		return
 	case ingredient != nil || b.isImplied(match.mention):
 		base.includedNames = append(base.includedNames, joinWords(current.words))
 		return
 	default:
-		portion = b.fitAddition(match.mention, portion)
+		portion = b.adjustAdditionPortion(match.mention, portion)
 	}
 	if added := b.addEntry(match.food, portion); len(match.modifiers) > 0 || match.hasUnknownWord {
 		added.name = joinWords(current.words)
@@ -63,7 +68,7 @@ func (b *mealBuilder) isImplied(addition mention) bool {
 		return slices.ContainsFunc(catalog.ExtractTerms(base.food.Name), func(term string) bool { return friedTerms[term] })
 	}
 	// The weight of a dish covers its toppings: "200 g of pizza with ham".
-	isInWeight := base.amount.measureUnit != "" && !sideTerms[head] && base.named.getHeadTerm() != "salad"
+	isInWeight := base.amount.measureUnit != "" && !sideTerms[head] && !sweetenerTerms[head] && base.named.getHeadTerm() != "salad"
 	if isMeat(addition.food) && base.hasUnnamedMeat() || mixInTerms[head] && mixedTerms[base.named.getHeadTerm()] {
 		return true
 	}
@@ -80,8 +85,8 @@ func (b *baseFood) hasUnnamedMeat() bool {
 	})
 }
 
-// fitAddition adapts the usual portion of an addition to the base.
-func (b *mealBuilder) fitAddition(addition mention, usual catalog.Portion) catalog.Portion {
+// adjustAdditionPortion adapts the usual portion of an addition to the base.
+func (b *mealBuilder) adjustAdditionPortion(addition mention, usual catalog.Portion) catalog.Portion {
 	head, baseHead := addition.getHeadTerm(), b.base.named.getHeadTerm()
 	splashGrams, hasSplash := addition.food.FindUnitGrams("splash")
 	switch {
@@ -106,9 +111,13 @@ func (b *mealBuilder) omitIngredient(excluded mention) {
 	if ingredient == nil && breadTerms[excluded.getHeadTerm()] && isInBread(base.food) {
 		ingredient = &catalog.Ingredient{Food: excluded.food, Grams: excluded.food.Portions[0].Grams}
 	}
-	if ingredient != nil {
+	if ingredient == nil {
+		return
+	}
+	base.omittedNames = append(base.omittedNames, joinWords(excluded.words))
+	// A stated weight is of what was eaten, so it already lacks the ingredient.
+	if base.amount.measureUnit == "" {
 		base.subtractIngredient(ingredient)
-		base.omittedNames = append(base.omittedNames, joinWords(excluded.words))
 	}
 }
 

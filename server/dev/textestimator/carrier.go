@@ -23,7 +23,7 @@ var (
 type emptyCarrier struct {
 	foodName     string
 	portionCount float64
-	// replacementTerms name foods that take its place when the text lists one.
+	// replacementTerms name foods that replace it when the text lists one.
 	replacementTerms catalog.WordSet
 }
 
@@ -51,7 +51,7 @@ func (b *mealBuilder) removeDefaultFillings() {
 	base.name, base.portion = base.food.Name, scalePortion(base.food.Portions[0], empty.portionCount*carrierCount)
 }
 
-// replaceEmptyCarrier puts the bread or liquid that the text names in place of the assumed one, and
+// replaceEmptyCarrier substitutes the bread or liquid that the text names for the assumed one, and
 // reports whether it did.
 func (b *mealBuilder) replaceEmptyCarrier(named mention, amount quantity) bool {
 	base := b.base

@@ -48,6 +48,7 @@ func TestNutrientsScaleWithTheWeight(t *testing.T) {
 func TestAmountsGiveTheWeight(t *testing.T) {
 	for text, expectedGrams := range map[string]float64{
 		"3 eggs": 150, "three eggs": 150, "3x egg": 150, "egg x3": 150, "eggs (3)": 150, "eggs": 100, "2-4 eggs": 150,
+		"an egg and a half": 75, "eggs over easy": 92, "a sleeve of crackers": 100, "a cubic inch of cheddar": 17,
 		"a couple of eggs": 100, "half a dozen eggs": 300, "twenty five almonds": 30, "a small egg": 38,
 		"half an avocado": 75, "an avocado": 150, "half a pizza": 320, "a large bowl of rice": 324,
 		"1.5 cups rice": 237, "1,5 cups rice": 237, "1 1/2 cups rice": 237, "1½ cups rice": 237, ".5 cup rice": 79,
@@ -74,11 +75,12 @@ func TestTextIsSplitIntoFoods(t *testing.T) {
 		"a bowl of oatmeal with a banana":               "Oatmeal, cooked: 1 bowl + Banana: 1 medium",
 		"150g chicken breast, 1 cup rice and broccoli":  "Chicken breast, cooked: 150 g + White rice, cooked: 1 cup + Broccoli, cooked: 1 cup",
 		"2 slices of pepperoni pizza and a can of coke": "Pepperoni pizza: 2 slices + Cola: 1 can",
-		"2 eggs 1 apple":        "Egg: 2 large + Apple: 1 medium",
-		"1. apple\n2. pear":     "Apple: 1 medium + Pear: 1 medium",
-		"rice 150g salmon 100g": "White rice, cooked: 150 g + Salmon, cooked: 100 g",
-		"egg, white rice":       "Egg: 1 large + White rice, cooked: 1 cup",
-		"2 sausages and mash":   "Sausage: 2 sausages + Mashed potatoes: 1 cup",
+		"1 tbsp each of jam and honey":                  "Jam: 1 tbsp + Honey: 1 tbsp",
+		"2 eggs 1 apple":                                "Egg: 2 large + Apple: 1 medium",
+		"1. apple\n2. pear":                             "Apple: 1 medium + Pear: 1 medium",
+		"rice 150g salmon 100g":                         "White rice, cooked: 150 g + Salmon, cooked: 100 g",
+		"egg, white rice":                               "Egg: 1 large + White rice, cooked: 1 cup",
+		"2 sausages and mash":                           "Sausage: 2 sausages + Mashed potatoes: 1 cup",
 	})
 }
 
@@ -97,6 +99,8 @@ func TestFillerWordsAreIgnored(t *testing.T) {
 	requireMeals(t, map[string]string{
 		"um, I just had like an apple":                               "Apple: 1 medium",
 		"For lunch today I enjoyed a tasty latte from the cafeteria": "Latte: 1 medium",
+		"an apple, from a vending machine":                           "Apple: 1 medium",
+		"a single-serve cup of applesauce":                           "Applesauce: 1 cup",
 		"an apple while studying":                                    "Apple: 1 medium",
 		"an apple in the park to celebrate":                          "Apple: 1 medium",
 	})
@@ -104,33 +108,39 @@ func TestFillerWordsAreIgnored(t *testing.T) {
 
 func TestFoodIsMatchedAsPeopleTypeIt(t *testing.T) {
 	requireMeals(t, map[string]string{
-		"BROCCLI":                "Broccoli, cooked: 1 cup",
-		"creme brulee":           "Crème brûlée: 1 ramekin",
-		"50 g bread, french":     "Baguette: 50 g",
-		"30 g dried apple":       "Apples, dried, sulfured, uncooked: 30 g",
-		"100 g raw tomatoes":     "Tomato: 100 g",
-		"100 g kohlrabi":         "Kohlrabi, raw: 100 g",
-		"50 g oatmeal":           "Rolled oats, dry: 50 g",
-		"lemon cheesecake":       "Lemon cheesecake: 1 slice",
-		"300 g sweetened coffee": "Coffee, black, sweetened: 300 g",
-		"zorblax rice":           "Zorblax rice: 1 cup",
-		"steak and chips":        "Steak: 1 steak + French fries: 1 medium",
-		"a bag of chips":         "Potato chips: 1 bag",
-		"ham and a biscuit":      "Ham: 2 slices + Buttermilk biscuit: 1 biscuit",
+		"BROCCLI":                  "Broccoli, cooked: 1 cup",
+		"2 🍌":                      "Banana: 2 medium",
+		"an apple 🍎":               "Apple: 1 medium",
+		"100 g tomato pasta sauce": "Tomato pasta sauce: 100 g",
+		"creme brulee":             "Crème brûlée: 1 ramekin",
+		"50 g bread, french":       "Baguette: 50 g",
+		"30 g dried apple":         "Apples, dried, sulfured, uncooked: 30 g",
+		"100 g raw tomatoes":       "Tomato: 100 g",
+		"100 g kohlrabi":           "Kohlrabi, raw: 100 g",
+		"50 g oatmeal":             "Rolled oats, dry: 50 g",
+		"lemon cheesecake":         "Lemon cheesecake: 1 slice",
+		"300 g sweetened coffee":   "Coffee, black, sweetened: 300 g",
+		"zorblax rice":             "Zorblax rice: 1 cup",
+		"steak and chips":          "Steak: 1 steak + French fries: 1 medium",
+		"a bag of chips":           "Potato chips: 1 bag",
+		"ham and a biscuit":        "Ham: 2 slices + Buttermilk biscuit: 1 biscuit",
 	})
 }
 
 func TestAdditionsFitTheirBase(t *testing.T) {
 	requireMeals(t, map[string]string{
-		"coffee with milk":             "Coffee, black: 1 cup + Milk, 2%: 1 splash",
-		"cereal with milk":             "Cereal: 1¼ cups + Milk, 2%: 1 cup",
-		"burrito with rice and salsa":  "Chicken burrito with rice, salsa: 1 burrito",
-		"latte with whole milk":        "Latte: 1 medium + Whole milk: 320 g",
-		"pad thai with beef":           "Pad thai with beef: 1 plate",
-		"brownie with walnuts":         "Brownie with walnuts: 1 brownie",
-		"burrito with chips and salsa": "Chicken burrito: 1 burrito + Chips and salsa: 1 serving",
-		"ham on rye":                   "Ham: 2 slices + Rye bread: 2 slices",
-		"cheeseburger on a bun":        "Cheeseburger with bun: 1 burger",
+		"coffee with milk":              "Coffee, black: 1 cup + Milk, 2%: 1 splash",
+		"200 g tea with milk and sugar": "Tea with milk: 200 g + Sugar: 1½ tsp",
+		"oatmeal made with water":       "Oatmeal, cooked: 1 cup",
+		"an egg fried in 1 tsp butter":  "Egg: 1 large + Butter: 1 tsp",
+		"cereal with milk":              "Cereal: 1¼ cups + Milk, 2%: 1 cup",
+		"burrito with rice and salsa":   "Chicken burrito with rice, salsa: 1 burrito",
+		"latte with whole milk":         "Latte: 1 medium + Whole milk: 320 g",
+		"pad thai with beef":            "Pad thai with beef: 1 plate",
+		"brownie with walnuts":          "Brownie with walnuts: 1 brownie",
+		"burrito with chips and salsa":  "Chicken burrito: 1 burrito + Chips and salsa: 1 serving",
+		"ham on rye":                    "Ham: 2 slices + Rye bread: 2 slices",
+		"cheeseburger on a bun":         "Cheeseburger with bun: 1 burger",
 	})
 }
 
@@ -165,6 +175,15 @@ func TestExcludedIngredientIsSubtracted(t *testing.T) {
 
 	require.NoError(t, err)
 	require.InDelta(t, whole[0].Kcal-rice[0].Kcal, actual[0].Kcal, 0.2)
+}
+
+func TestExclusionDoesNotReduceAStatedWeight(t *testing.T) {
+	expected, _ := estimateText(t, "300 g burrito bowl")
+
+	actual, err := estimateText(t, "300 g burrito bowl, no rice")
+
+	require.NoError(t, err)
+	require.Equal(t, expected[0].Kcal, actual[0].Kcal)
 }
 
 func TestUnusableFoodIsKeptWithZeroValues(t *testing.T) {

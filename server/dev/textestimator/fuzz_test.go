@@ -38,7 +38,7 @@ func FuzzAnyTextGivesValidItemsOrNoFood(f *testing.F) {
 // Mutated bytes rarely form words, so this test shuffles the parser's own vocabulary instead.
 func TestAnyWordOrderGivesValidItemsOrNoFood(t *testing.T) {
 	words := strings.Fields(`0 1 2 ½ 1/2 150 a half dozen two x g oz cup slices bowl bar leaves large each kcal inch , . ( ) &
-		and with no on in or from to of extra whole raw dried fried flavored diet weighing sandwich wrap smoothie salad omelette
+		and with no on in or from to of extra whole raw dried fried flavored diet 🍕 water frozen weighing sandwich wrap smoothie salad omelette
 		latte coffee pizza burrito rice egg ham cheese milk bread oil chips biscuit oatmeal dressing kohlrabi zorblax broccli`)
 	random := rand.New(rand.NewPCG(1, 2))
 	for range 3000 {

@@ -49,18 +49,18 @@ func isName(foods *catalog.Catalog, span []token, isCounted bool) bool {
 
 // regionalMeanings resolve words that differ between US and UK English by the rest of the meal.
 var regionalMeanings = map[string]struct {
-	// name applies if the meal has a cue term and no exception term.
-	name                     string
-	cueTerms, exceptionTerms catalog.WordSet
+	// name applies if the meal has a context term and no exception term.
+	name                         string
+	contextTerms, exceptionTerms catalog.WordSet
 }{
 	"chips": {
 		name:           "fries",
-		cueTerms:       newTermSet("fish cod haddock scampi steak burger cheeseburger sausage egg pie chicken nuggets gammon kebab beans curry gravy portion plate"),
+		contextTerms:   newTermSet("fish cod haddock scampi steak burger cheeseburger sausage egg pie chicken nuggets gammon kebab beans curry gravy portion plate"),
 		exceptionTerms: newTermSet("sandwich sub wrap bag packet handful salsa guac guacamole queso dip burrito taco oz ounce"),
 	},
 	"biscuit": {
 		name:           "buttermilk biscuit",
-		cueTerms:       newTermSet("egg sausage bacon chicken ham butter jelly honey grits gravy dough"),
+		contextTerms:   newTermSet("egg sausage bacon chicken ham butter jelly honey grits gravy dough"),
 		exceptionTerms: newTermSet("tea"),
 	},
 }
@@ -72,7 +72,7 @@ func applyRegionalMeanings(tokens []token) {
 	}
 	for index, current := range tokens {
 		meaning, isRegional := regionalMeanings[current.word]
-		if isRegional && !current.isInName && hasAnyTerm(meaning.cueTerms) && !hasAnyTerm(meaning.exceptionTerms) {
+		if isRegional && !current.isInName && hasAnyTerm(meaning.contextTerms) && !hasAnyTerm(meaning.exceptionTerms) {
 			tokens[index].terms = catalog.ExtractTerms(meaning.name)
 		}
 	}

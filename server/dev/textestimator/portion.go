@@ -39,7 +39,7 @@ func choosePortion(named mention, amount quantity) catalog.Portion {
 		case sizeWords[portion.Unit] != "":
 			portion.Unit = amount.size
 		case amount.unit == "" && bulkUnits[portion.Unit]:
-			portion.Amount *= factor
+			portion.Amount = catalog.RoundToTenth(portion.Amount * factor)
 		default:
 			portion.Unit = amount.size + " " + portion.Unit
 		}
@@ -52,7 +52,8 @@ func chooseUnsizedPortion(named mention, amount quantity) catalog.Portion {
 	createPortion := func(count float64, unit string, unitGrams float64) catalog.Portion {
 		return catalog.Portion{Amount: count, Unit: unit, Grams: count * unitGrams}
 	}
-	isNamePlural := isPlural(named.words[len(named.words)-1].word)
+	// The noun comes first in "eggs over easy".
+	isNamePlural := isPlural(named.words[len(named.words)-1].word) || isPlural(named.words[0].word) && named.words[0].terms[0] == findNoun(food)
 
 	switch {
 	case amount.unit == "bit":

@@ -3,6 +3,7 @@ package textestimator
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"mealjot/server/internal/catalog"
 )
@@ -10,7 +11,8 @@ import (
 // refineFood returns the USDA row for an everyday food plus details, such as "dried" and "apple".
 func refineFood(foods *catalog.Catalog, head mention, details []token) (*catalog.Food, bool) {
 	row, isFound := findDetailedRow(foods, head, details)
-	if !isFound {
+	// "Tomato pasta sauce" is not the row "Pasta with tomato sauce".
+	if !isFound || strings.Contains(strings.Split(row.Name, ",")[0], " with ") && !containsWord(head.words, token{word: "with"}) {
 		return nil, false
 	}
 	// The offset keeps the ratio meaningful for foods with almost no energy.

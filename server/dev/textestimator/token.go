@@ -49,12 +49,21 @@ var (
 		{regexp.MustCompile(`(?i)[ -]based\b`), ""},
 		{regexp.MustCompile(`(?i)\b(packed )?in (light |heavy |own |their own )?(syrup|juice|brine)\b`), " "},
 		{regexp.MustCompile(`(?i)\b(skin|peel|fat|crust) (not )?(eaten|removed)\b`), " "},
+		{regexp.MustCompile(`(?i)\b(thin|thick|medium|regular)[ -]crust\b|\bsingle[ -]serv(e|ing)\b|\bcow['’]?s\b`), " "},
+		{regexp.MustCompile(`(?i)\b(made|prepared|cooked|boiled) (with|in) water\b`), "cooked"},
+		{regexp.MustCompile(`(?i)\b(waffles?|pancakes?|pizza|fries),? from frozen\b`), "frozen $1"},
+		{regexp.MustCompile(`(?i)\b(\S+ \pL+) each of ([\pL ]+?) and `), "$1 of $2 and $1 of "},
+		{regexp.MustCompile(`(?i)\b(an?|one) (\pL+) and a half($|[,.]| with\b| and\b)`), "1.5 $2$3"},
+		{regexp.MustCompile(`(?i)\b(cubic|surface|square) inch(es)?\b`), "cube"},
+		// The stated fat replaces the fat that "fried" implies.
+		{regexp.MustCompile(`(?i)\b((stir|pan)[ -])?(fried|saut[eé]ed) ((in|with) (\d|an? |one |two )[\w ./]{0,30}(oil|butter|ghee))\b`), "cooked $4"},
 		{regexp.MustCompile(`×`), " x "},
 		{regexp.MustCompile(`\b(\d+)[-–](\d+)( ?\pL)`), "$1 or $2$3"},
 	}
 )
 
 func tokenize(text string) []token {
+	text = replaceEmoji(text)
 	for _, rewrite := range rewrites {
 		text = rewrite.pattern.ReplaceAllString(text, rewrite.replacement)
 	}

@@ -80,7 +80,7 @@ func buildUnitWords() map[string]string {
 	})
 	for unit := range strings.FieldsSeq(`bag ball bar block bottle bowl carton chunk clove cube cup dollop drizzle ear
 		fillet floret footlong jar knob ladle link mug pat pint plate quart rack rasher scoop sheet shot sip skewer
-		slice spear sprig square stack stalk stick strip wedge`) {
+		sleeve slice spear sprig square stack stalk stick strip wedge`) {
 		units[unit], units[unit+"s"] = unit, unit
 	}
 	return units
@@ -109,6 +109,7 @@ var fillerWords = catalog.NewWordSet(`
 	mix assorted type kind style brand etc hydrated hydration energized energy boost flavor flavour taste sweetness
 	workout gym pre post x rich pairing combined refresh refreshed quench thirst craving satisfy additional
 	additionally specifically lightly freshly perfectly fully finely thinly extra lot beverage level
+	place shop cafe cafeteria canteen school vending machine partially partly kid
 	didnt dont wasnt takeout takeaway devoured appetizer recipe shared share ns nfs specified unspecified varieties various quantity either any`)
 
 // descriptorWords describe a preparation that does not change which food it is.
@@ -118,7 +119,7 @@ var descriptorWords = catalog.NewWordSet(`
 	seasoned salted unsalted spicy hot cold iced crispy creamy tender sweet green natural boneless skinless seedless
 	skin peel bone bones flesh crust coating shell drained enriched fortified bottled brewed commercial store
 	restaurant fast homestyle traditional original ready cut pan oven air marinated smashed pitted flavored fat
-	condiments toppings topping filling coated flavoured refined trimmed
+	breading batter condiments toppings topping filling coated flavoured refined trimmed
 	chinese indian thai mexican italian japanese korean mediterranean asian vitamin vitamins calcium caffeine decaffeinated`)
 
 // stateWords change a food's nutrients so much that a USDA row may differ widely from the everyday food.

@@ -48,14 +48,14 @@ func (c *Catalog) addEverydayFood(line string, parseFood foodParser) error {
 	// "Salmon, cooked" is also "cooked salmon" and "salmon", unless an earlier food has those names.
 	if noun, qualifier, isQualified := strings.Cut(food.Name, ", "); isQualified {
 		for _, name := range []string{qualifier + " " + strings.ToLower(noun), noun} {
-			if _, isTaken := c.LookUp(ExtractTerms(name)); !isTaken {
+			if _, isRegistered := c.LookUp(ExtractTerms(name)); !isRegistered {
 				names = slices.Insert(names, 1, name)
 			}
 		}
 	}
 	for _, name := range names {
 		key := joinTerms(ExtractTerms(name))
-		if owner, isTaken := c.foodsByName[key]; isTaken && owner != food {
+		if owner, isRegistered := c.foodsByName[key]; isRegistered && owner != food {
 			return fmt.Errorf("name %q already belongs to %q", name, owner.Name)
 		}
 		c.foodsByName[key] = food

@@ -135,9 +135,9 @@ func (i *index) findCorrections(term string) []string {
 	if len(term) == minOneTypoLength && len(i.findCompletions(term)) > 0 {
 		return nil
 	}
-	corrections := i.findNearTerms(term, 1)
+	corrections := i.findTermsWithinEdits(term, 1)
 	if len(corrections) == 0 && len(term) >= minTwoTypoLength {
-		return i.findNearTerms(term, 2)
+		return i.findTermsWithinEdits(term, 2)
 	}
 	return corrections
 }
@@ -150,19 +150,19 @@ func (i *index) isKnownTerm(term string) bool {
 	})
 }
 
-func (i *index) findNearTerms(term string, editCount int) []string {
-	var nearTerms []string
+func (i *index) findTermsWithinEdits(term string, editCount int) []string {
+	var similarTerms []string
 	for _, candidate := range i.vocabulary {
-		if isWithinEdits(term, candidate, editCount) || candidate[0] == term[0] && isWithinEdits(term, spellOutTerm(candidate), editCount) {
-			nearTerms = append(nearTerms, candidate)
+		if isWithinEdits(term, candidate, editCount) || candidate[0] == term[0] && isWithinEdits(term, restoreTermSuffix(candidate), editCount) {
+			similarTerms = append(similarTerms, candidate)
 		}
 	}
-	return nearTerms
+	return similarTerms
 }
 
-// spellOutTerm restores the ending that stemWord removed from a term. A typo in that ending, as in
+// restoreTermSuffix restores the suffix that stemWord removed from a term. A typo in that suffix, as in
 // "cookei", keeps the stemmer from removing it from the query.
-func spellOutTerm(term string) string {
+func restoreTermSuffix(term string) string {
 	if hasAnySuffix(term, "i", "o", "ch") {
 		return term + "e"
 	}

@@ -49,7 +49,7 @@ func (c *Catalog) Search(query string, limit int) []*Food {
 	terms := ExtractTerms(query)
 	if _, isName := c.LookUp(terms); !isName {
 		terms = ExtractTerms(leadingAmountPattern.ReplaceAllString(query, "$2"))
-		terms = c.repairCompounds(terms[:min(len(terms), maxQueryTermCount)])
+		terms = c.normalizeCompounds(terms[:min(len(terms), maxQueryTermCount)])
 	}
 	namedFood, _ := c.LookUp(terms)
 	matches := c.index.rankMatches(c.index.collectMatches(removeStopTerms(terms), true), namedFood)
@@ -86,8 +86,8 @@ func (c *Catalog) CorrectTerm(term string) []string {
 	if _, isIndexed := c.index.postings[term]; isIndexed {
 		return []string{term}
 	}
-	// A sentence has words other than foods, so only a near miss counts: "studying" is not "stuffing".
-	for _, correction := range c.index.findNearTerms(term, 1) {
+	// A sentence has words other than foods, so only one edit is allowed: "studying" is not "stuffing".
+	for _, correction := range c.index.findTermsWithinEdits(term, 1) {
 		if c.index.everydayTerms[correction] && correction[0] == term[0] {
 			return []string{correction}
 		}
@@ -98,8 +98,8 @@ func (c *Catalog) CorrectTerm(term string) []string {
 	return []string{term}
 }
 
-// repairCompounds joins "water melon" and splits "icecream".
-func (c *Catalog) repairCompounds(terms []string) []string {
+// normalizeCompounds joins "water melon" and splits "icecream".
+func (c *Catalog) normalizeCompounds(terms []string) []string {
 	var repaired []string
 	for _, term := range terms {
 		if last := len(repaired) - 1; last >= 0 && c.index.everydayTerms[repaired[last]+term] {
