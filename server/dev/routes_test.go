@@ -70,13 +70,19 @@ func TestPhotoWithoutTextGetsSampleItems(t *testing.T) {
 	require.Equal(t, "Grilled salmon", actual.Items[0].Name)
 }
 
-func TestBillingRouteGrantsAndExpires(t *testing.T) {
+func TestBillingRouteGrantsPro(t *testing.T) {
 	client := startTestServer(t).SignUp()
 
 	client.Post("/dev/billing", apitest.Object{"action": "grant", "plan": "monthly"})
+
 	require.True(t, client.FetchAccount().Entitlement.Pro)
+}
+
+func TestBillingRouteExpiresPro(t *testing.T) {
+	client := startTestServer(t).SignUpSubscriber()
 
 	client.Post("/dev/billing", apitest.Object{"action": "expire"})
+
 	require.False(t, client.FetchAccount().Entitlement.Pro)
 }
 

@@ -43,7 +43,7 @@ func TestRevokeProAcceptsAccountID(t *testing.T) {
 	require.False(t, client.FetchAccount().Entitlement.Pro)
 }
 
-func TestDeleteAccountReachesSignedInPhone(t *testing.T) {
+func TestDeleteAccountEndsItsSessions(t *testing.T) {
 	client := signUp(t)
 
 	err := runCommand(t.Context(), []string{"delete-account", client.Account.Email})

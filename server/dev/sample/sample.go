@@ -1,4 +1,4 @@
-// Package sample generates a believable journal for development.
+// Package sample generates a realistic journal for development.
 package sample
 
 import (
@@ -87,7 +87,7 @@ func isLogged(daysAgo int, mealType openapi.MealType) bool {
 }
 
 func buildMeal(date time.Time, location *time.Location, slot mealSlot, random *rand.Rand) openapi.Meal {
-	// The smaller of two draws favors the first dishes, as habits do.
+	// The smaller of two draws biases the choice toward the first dishes.
 	dish := slot.dishes[min(random.IntN(len(slot.dishes)), random.IntN(len(slot.dishes)+2))]
 	eatenAt := time.Date(date.Year(), date.Month(), date.Day(), slot.hour, 5*random.IntN(12), 0, 0, location)
 	_, offsetSeconds := eatenAt.Zone()

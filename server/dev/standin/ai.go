@@ -82,8 +82,8 @@ func (m *Modes) Set(userID uuid.UUID, mode Mode) {
 	}
 }
 
-// apply fails or waits as the requesting account's mode says, and returns that mode.
-func (m *Modes) apply(ctx context.Context) (Mode, error) {
+// applyMode fails or waits as the requesting account's mode says, and returns that mode.
+func (m *Modes) applyMode(ctx context.Context) (Mode, error) {
 	stored, _ := m.byUserID.Load(api.UserID(ctx))
 	mode, _ := stored.(Mode)
 	if mode == ModeFail {
@@ -106,7 +106,7 @@ type SwitchableEstimator struct {
 
 // Estimate implements estimate.Estimator.
 func (e *SwitchableEstimator) Estimate(ctx context.Context, input estimate.Input) ([]estimate.Item, error) {
-	if _, err := e.apply(ctx); err != nil {
+	if _, err := e.applyMode(ctx); err != nil {
 		return nil, err
 	}
 	return e.Next.Estimate(ctx, input)
@@ -120,7 +120,7 @@ type SwitchableTranscriber struct {
 
 // Transcribe implements transcription.Transcriber.
 func (t *SwitchableTranscriber) Transcribe(ctx context.Context, recording transcription.Recording) (string, error) {
-	if mode, err := t.apply(ctx); err != nil || mode == ModeSilent {
+	if mode, err := t.applyMode(ctx); err != nil || mode == ModeSilent {
 		return "", err
 	}
 	return t.Next.Transcribe(ctx, recording)

@@ -48,7 +48,7 @@ func (a *AppleAccounts) SignIn(ctx context.Context, request openapi.AppleSignInR
 		return response, classifyAppleError(err)
 	}
 	err = pgx.BeginFunc(ctx, a.Accounts.Pool, func(tx pgx.Tx) error {
-		if err := useNonce(ctx, tx, identity); err != nil {
+		if err := consumeNonce(ctx, tx, identity); err != nil {
 			return err
 		}
 		userID, err := a.saveIdentity(ctx, tx, identity.Subject, refreshToken, request)
@@ -137,7 +137,7 @@ func (a *AppleAccounts) DeleteExpired(ctx context.Context) error {
 	return nil
 }
 
-func useNonce(ctx context.Context, tx pgx.Tx, identity apple.Identity) error {
+func consumeNonce(ctx context.Context, tx pgx.Tx, identity apple.Identity) error {
 	inserted, err := tx.Exec(ctx, "insert into used_apple_nonces (nonce_hash, expires_at) values ($1, $2) on conflict do nothing",
 		identity.NonceHash, identity.ExpiresAt)
 	if err != nil {

@@ -3,6 +3,7 @@ package account
 import (
 	"fmt"
 	"net/mail"
+	"regexp"
 	"strings"
 
 	"golang.org/x/crypto/bcrypt"
@@ -14,11 +15,15 @@ import (
 // bcrypt refuses to hash a longer password, and ignores the excess when it compares one.
 const maxPasswordBytes = 72
 
+// A pasted address can include invisible characters, such as a zero-width space or a direction mark.
+var formatCharacterPattern = regexp.MustCompile(`\p{Cf}`)
+
 // NormalizeEmail returns the form in which an address is stored and compared.
 func NormalizeEmail(email string) (string, error) {
-	normalized := norm.NFC.String(strings.ToLower(strings.TrimSpace(email)))
+	normalized := norm.NFC.String(strings.ToLower(strings.TrimSpace(formatCharacterPattern.ReplaceAllString(email, ""))))
 	address, err := mail.ParseAddress(normalized)
-	if err != nil || address.Address != normalized {
+	_, domain, _ := strings.Cut(normalized, "@")
+	if err != nil || address.Address != normalized || !strings.Contains(domain, ".") {
 		return "", apperror.New(apperror.InvalidRequest, "email is not a valid address", "email")
 	}
 	return normalized, nil

@@ -72,7 +72,7 @@ func TestDeletionEmptiesEveryTableOfUserData(t *testing.T) {
 	require.ElementsMatch(t, slices.Concat(permanentTables, expiringTables, pendingWorkTables), f.listTables(true))
 }
 
-func TestNothingOfDeletedAccountsOutlivesTheirTokens(t *testing.T) {
+func TestNoRowOfADeletedAccountRemainsAfterTokenExpiry(t *testing.T) {
 	f := newFixture(t)
 	passwordClient, appleClient := f.createFullAccounts()
 	f.deleteAccount(passwordClient)
@@ -97,20 +97,27 @@ func TestDeletionLeavesAnotherAccountIntact(t *testing.T) {
 	require.Empty(t, f.apple.RevokedTokens())
 }
 
-func TestExpiryJobDeletesOnlyExpiredRows(t *testing.T) {
+func TestExpiryJobKeepsUnexpiredRows(t *testing.T) {
 	f := newFixture(t)
 	f.createFullAccounts()
-	expected := f.listTables(false)
+	expected := f.listTables(true)
 
 	f.runJobAfter(0, app.JobDeleteExpiredRows)
-	require.ElementsMatch(t, expected, f.listTables(false))
+
+	require.ElementsMatch(t, expected, f.listTables(true))
+}
+
+func TestExpiryJobDeletesExpiredRows(t *testing.T) {
+	f := newFixture(t)
+	f.createFullAccounts()
+	expected := append(f.listTables(false), "free_estimates", "password_resets", "rate_limits", "used_apple_nonces")
 
 	f.runJobAfter(30*24*time.Hour, app.JobDeleteExpiredRows)
-	expected = append(expected, "free_estimates", "password_resets", "rate_limits", "used_apple_nonces")
+
 	require.ElementsMatch(t, expected, f.listTables(false))
 }
 
-func TestOtherPhoneLearnsOfDeletion(t *testing.T) {
+func TestOtherSessionGetsAccountDeleted(t *testing.T) {
 	f := newFixture(t)
 	client := f.SignUp()
 	otherPhone := f.LogIn(client.Account.Email)

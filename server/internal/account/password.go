@@ -89,7 +89,7 @@ func (s *Service) startPasswordSession(ctx context.Context, email, password stri
 		return response, errInvalidCredentials
 	}
 	err = pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		// A password reset that commits during the comparison must not leave a session behind.
+		// A password reset that commits during the comparison must not leave an active session.
 		locked, err := tx.Exec(ctx, "select from users where id = $1 and password_hash = $2 for share", userID, passwordHash)
 		if err != nil {
 			return fmt.Errorf("lock user: %w", err)

@@ -21,7 +21,7 @@ import (
 const (
 	resetCodeLifetime    = 15 * time.Minute
 	maxResetAttemptCount = 5
-	// resetSendLease is how long one run of SendCodes has an email to itself.
+	// resetSendLease is how long other runs of SendCodes skip an email that one run has claimed.
 	resetSendLease = 30 * time.Second
 
 	resetEmailText = `Your Mealjot code is %s

@@ -2,6 +2,7 @@ package account_test
 
 import (
 	"net/http"
+	"strconv"
 	"strings"
 	"testing"
 	"time"
@@ -168,4 +169,17 @@ func TestCodeIsSentOnceAfterSMTPOutage(t *testing.T) {
 	require.NoError(t, f.RunJob(app.JobSendResetCodes))
 
 	require.Len(t, f.smtp.Messages(), 1)
+}
+
+func (f *fixture) requestResetsForDistinctEmails(emailCount int) {
+	for index := range emailCount {
+		require.Equal(f.t, http.StatusNoContent, f.requestReset(strconv.Itoa(index)+"@mealjot.test").Status)
+	}
+}
+
+func TestResetRequestsOfOneAddressAreLimitedAcrossEmails(t *testing.T) {
+	f := newFixture(t)
+	f.requestResetsForDistinctEmails(100)
+
+	f.requestReset("ann@mealjot.test").RequireError(http.StatusTooManyRequests, apperror.RateLimited)
 }

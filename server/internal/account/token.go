@@ -27,7 +27,7 @@ type tokenCache struct {
 	entries *lru.Cache[string, Session]
 }
 
-func (c *tokenCache) get() *lru.Cache[string, Session] {
+func (c *tokenCache) getEntries() *lru.Cache[string, Session] {
 	// New fails only for a size below 1.
 	c.once.Do(func() { c.entries, _ = lru.New[string, Session](tokenCacheSize) })
 	return c.entries
@@ -50,7 +50,7 @@ func (s *Service) signToken(session Session) (string, error) {
 // ParseToken verifies the signature and expiry of token. The session may still be revoked;
 // CheckSession decides that.
 func (s *Service) ParseToken(token string) (Session, error) {
-	cache := s.verifiedTokens.get()
+	cache := s.verifiedTokens.getEntries()
 	if session, isCached := cache.Get(token); isCached && s.Now().Before(session.ExpiresAt) {
 		return session, nil
 	}

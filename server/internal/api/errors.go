@@ -35,7 +35,7 @@ func (s *Server) WriteError(w http.ResponseWriter, r *http.Request, err error) {
 	}
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(status)
-	// A failed write means that the client is gone.
+	// A failed write means that the client has disconnected.
 	_ = json.NewEncoder(w).Encode(appError.Body())
 }
 
@@ -49,6 +49,9 @@ func (s *Server) writeRequestError(w http.ResponseWriter, r *http.Request, err e
 func classifyError(err error) *apperror.Error {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.New(apperror.PayloadTooLarge, fmt.Sprintf("request body exceeds the limit of %d bytes", sizeError.Limit))
+	}
+	if errors.Is(err, errTooManyJSONValues) {
+		return errTooManyJSONValues
 	}
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return appError

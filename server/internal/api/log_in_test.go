@@ -135,3 +135,13 @@ func TestLoginLimitBehindATrustedProxy(t *testing.T) {
 		})
 	}
 }
+
+func TestLoginIgnoresInvisibleCharactersInAPastedEmail(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := server.SignUp().Account
+
+	actual := server.LogIn("\u202a" + expected.Email + "\u200b").Account
+
+	assert.Equal(t, expected, actual)
+}

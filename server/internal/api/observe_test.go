@@ -33,14 +33,14 @@ func (b *logBuffer) String() string {
 	return b.buffer.String()
 }
 
-func (b *logBuffer) attach(options *app.Options) {
+func (b *logBuffer) captureLogs(options *app.Options) {
 	options.Logger = slog.New(slog.NewJSONHandler(b, nil))
 }
 
 func TestLogsHoldNoUserData(t *testing.T) {
 	t.Parallel()
 	var logs logBuffer
-	client := apitest.NewServer(t, logs.attach).SignUp()
+	client := apitest.NewServer(t, logs.captureLogs).SignUp()
 
 	client.PushMeals(apitest.BuildMeal().With("sourceText", "tiramisu"))
 	response := client.Get("/sync?since=tiramisu")
@@ -55,7 +55,7 @@ func TestLogsHoldNoUserData(t *testing.T) {
 func TestPanicIsLoggedAndHiddenFromTheClient(t *testing.T) {
 	t.Parallel()
 	var logs logBuffer
-	server := apitest.NewServer(t, logs.attach)
+	server := apitest.NewServer(t, logs.captureLogs)
 	server.Router.Get("/panic", func(http.ResponseWriter, *http.Request) { panic("index out of range") })
 
 	actual := server.NewClient("").Get("/panic").RequireError(http.StatusInternalServerError, apperror.InternalError)

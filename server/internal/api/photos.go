@@ -3,9 +3,7 @@ package api
 import (
 	"bytes"
 	"context"
-	"io"
 
-	"mealjot/server/internal/apperror"
 	"mealjot/server/internal/openapi"
 )
 
@@ -28,13 +26,4 @@ func (s *Server) GetPhoto(ctx context.Context, request openapi.GetPhotoRequestOb
 // CheckPhoto handles HEAD /photos/{photoPath}.
 func (s *Server) CheckPhoto(ctx context.Context, request openapi.CheckPhotoRequestObject) (openapi.CheckPhotoResponseObject, error) {
 	return openapi.CheckPhoto200Response{}, s.Photos.Retain(ctx, UserID(ctx), request.PhotoPath)
-}
-
-// readBinaryBody reads a body that enforceSpec has limited to the operation's x-max-body-bytes.
-func readBinaryBody(body io.Reader) ([]byte, error) {
-	data, err := io.ReadAll(body)
-	if err != nil {
-		return nil, apperror.Wrap(apperror.InvalidRequest, "request body is incomplete", err)
-	}
-	return data, nil
 }

@@ -22,7 +22,7 @@ type Server struct {
 	Logger  *slog.Logger
 	Metrics *metrics.Metrics
 	Pool    *pgxpool.Pool
-	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the CIDR prefixes whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 
 	Accounts       *account.Service

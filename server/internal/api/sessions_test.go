@@ -39,7 +39,7 @@ func TestTokenExpires(t *testing.T) {
 	client.Get("/account").RequireError(http.StatusUnauthorized, apperror.Unauthorized)
 }
 
-func TestRefreshedSessionOutlivesItsFirstToken(t *testing.T) {
+func TestRefreshedSessionIsValidAfterItsFirstTokenExpires(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignUp()
@@ -97,15 +97,22 @@ func TestUserLostInARestoreIsNotReportedAsDeleted(t *testing.T) {
 	client.Get("/sync").RequireError(http.StatusUnauthorized, apperror.Unauthorized)
 }
 
-func TestAccountRoutesAnswerForTheTokensOwner(t *testing.T) {
+func TestAccountIgnoresTheIDOfAnotherAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	other := server.SignUp().Account
-	client := server.SignUp()
+	other, client := server.SignUp().Account, server.SignUp()
 
-	read := apitest.Decode[openapi.Account](client.Get("/account?id=" + other.ID.String()))
-	refreshed := apitest.Decode[openapi.AuthResponse](client.Post("/auth/refresh", other))
+	actual := apitest.Decode[openapi.Account](client.Get("/account?id=" + other.ID.String()))
 
-	assert.Equal(t, client.Account, read)
-	assert.Equal(t, client.Account, refreshed.Account)
+	assert.Equal(t, client.Account, actual)
+}
+
+func TestRefreshIgnoresTheIDOfAnotherAccount(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	other, client := server.SignUp().Account, server.SignUp()
+
+	actual := apitest.Decode[openapi.AuthResponse](client.Post("/auth/refresh", other))
+
+	assert.Equal(t, client.Account, actual.Account)
 }

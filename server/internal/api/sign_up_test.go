@@ -45,6 +45,7 @@ func TestRefusedSignUpCreatesNothing(t *testing.T) {
 		{"missing birth year", valid.Without("birthYear"), 400, apperror.InvalidRequest, "birthYear"},
 		{"two-digit birth year", valid.With("birthYear", 90), 400, apperror.InvalidRequest, "birthYear"},
 		{"email without a domain", valid.With("email", "ann@"), 400, apperror.InvalidRequest, "email"},
+		{"email without a top-level domain", valid.With("email", "ann@example"), 400, apperror.InvalidRequest, "email"},
 		{"email with a display name", valid.With("email", "Ann <ann@example.com>"), 400, apperror.InvalidRequest, "email"},
 		{"email with NUL", valid.With("email", "ann\x00@example.com"), 400, apperror.InvalidRequest, "email"},
 		{"password of 7 characters", valid.With("password", "1234567"), 400, apperror.InvalidRequest, "password"},

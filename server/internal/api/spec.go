@@ -1,6 +1,7 @@
 package api
 
 import (
+	"cmp"
 	"context"
 	"net/http"
 	"time"
@@ -9,12 +10,17 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-chi/chi/v5"
+	"github.com/google/uuid"
 )
 
-const (
-	defaultMaxBodyBytes = 64 << 10
-	requestTimeout      = time.Minute
-)
+const requestTimeout = time.Minute
+
+// The validator ignores the uuid format by default, and the later decoding error names no field.
+var uuidFormatOptions = []openapi3.SchemaValidationOption{
+	openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
+		"uuid": openapi3.NewCallbackValidator(uuid.Validate),
+	}),
+}
 
 // enforceSpec applies what openapi.yaml declares for the matched operation: authentication
 // first, then the body limit and the field rules.
@@ -40,15 +46,10 @@ func (s *Server) enforceSpec(next http.Handler) http.Handler {
 
 func (s *Server) validateRequest(route *routers.Route, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		maxBodyBytes := int64(defaultMaxBodyBytes)
-		if limit, ok := route.Operation.Extensions["x-max-body-bytes"].(float64); ok {
-			maxBodyBytes = int64(limit)
-		}
-		if r.ContentLength > maxBodyBytes {
-			s.WriteError(w, r, &http.MaxBytesError{Limit: maxBodyBytes})
+		if err := cmp.Or(limitBody(w, r, route.Operation), checkContentType(r, route.Operation)); err != nil {
+			s.WriteError(w, r, err)
 			return
 		}
-		r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
 
 		// RequireSession has authenticated the request. Left in the spec, the requirement
 		// would make the validator buffer every body, photos included.
@@ -60,8 +61,9 @@ func (s *Server) validateRequest(route *routers.Route, next http.Handler) http.H
 			PathParams: getPathParameters(r),
 			Route:      route,
 			Options: &openapi3filter.Options{
-				ExcludeRequestBody:  operation.Extensions["x-handler-validates-body"] == true,
-				SkipSettingDefaults: true,
+				ExcludeRequestBody:      isBodyValidatedByHandler(&operation),
+				SchemaValidationOptions: uuidFormatOptions,
+				SkipSettingDefaults:     true,
 				// The handler then binds the validated value. Decoding again would also
 				// accept unvalidated fields whose names differ in case.
 				KeepValidatedValue: true,

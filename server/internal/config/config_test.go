@@ -31,7 +31,7 @@ var requiredSettings = map[string]string{
 	"MAIL_FROM":            "Mealjot <no-reply@mealjot.test>",
 }
 
-func loadWith(overrides map[string]string) (config.Config, error) {
+func loadWithOverrides(overrides map[string]string) (config.Config, error) {
 	environment := maps.Clone(requiredSettings)
 	maps.Copy(environment, overrides)
 	return config.Load(environment)
@@ -61,7 +61,7 @@ func TestLoadNamesInvalidSetting(t *testing.T) {
 		{"DATABASE_POOL_SIZE", "0", "DATABASE_POOL_SIZE"},
 	} {
 		t.Run(row.name, func(t *testing.T) {
-			_, err := loadWith(map[string]string{row.name: row.value})
+			_, err := loadWithOverrides(map[string]string{row.name: row.value})
 
 			require.ErrorContains(t, err, row.expected)
 		})
@@ -69,14 +69,14 @@ func TestLoadNamesInvalidSetting(t *testing.T) {
 }
 
 func TestLoadErrorOmitsPasswordOfMalformedURL(t *testing.T) {
-	_, err := loadWith(map[string]string{"REDIS_URL": "redis://:hunter2@127.0.0.1:port"})
+	_, err := loadWithOverrides(map[string]string{"REDIS_URL": "redis://:hunter2@127.0.0.1:port"})
 
 	require.ErrorContains(t, err, "REDIS_URL")
 	require.NotContains(t, err.Error(), "hunter2")
 }
 
 func TestLoadTrimsTrustedProxies(t *testing.T) {
-	actual, err := loadWith(map[string]string{"TRUSTED_PROXIES": "127.0.0.0/8, ::1/128"})
+	actual, err := loadWithOverrides(map[string]string{"TRUSTED_PROXIES": "127.0.0.0/8, ::1/128"})
 
 	require.NoError(t, err)
 	require.Equal(t, []string{"127.0.0.0/8", "::1/128"}, actual.TrustedProxies)
@@ -88,7 +88,7 @@ func TestTranscriberGetsAIKeyOnlyAtAIURL(t *testing.T) {
 		"http://127.0.0.1:4/v1": {URL: "http://127.0.0.1:4/v1", Model: "speech"},
 	} {
 		t.Run(transcriptionURL, func(t *testing.T) {
-			actual, err := loadWith(map[string]string{"AI_API_KEY": "ai-key", "TRANSCRIPTION_URL": transcriptionURL})
+			actual, err := loadWithOverrides(map[string]string{"AI_API_KEY": "ai-key", "TRANSCRIPTION_URL": transcriptionURL})
 
 			require.NoError(t, err)
 			require.Equal(t, expected, actual.AI.TranscriberConfig())

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net"
 	"strings"
 	"time"
 
@@ -74,5 +75,6 @@ func IsUnavailable(err error) bool {
 		return true
 	}
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isConnectError || pgconn.Timeout(err) || errors.Is(err, io.ErrUnexpectedEOF)
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError || pgconn.Timeout(err) || errors.Is(err, io.ErrUnexpectedEOF)
 }

@@ -40,7 +40,7 @@ func TestFailureLeavesFreeEstimateAvailable(t *testing.T) {
 		items []estimate.Item
 		err   error
 	}{
-		"error":         {nil, errors.New("model is down")},
+		"error":         {nil, errors.New("model is unavailable")},
 		"timeout":       {nil, context.DeadlineExceeded},
 		"empty list":    {[]estimate.Item{}, nil},
 		"negative kcal": {[]estimate.Item{{Name: "Egg", Kcal: -1}}, nil},
@@ -114,7 +114,7 @@ func TestRequestDuringReservationConflicts(t *testing.T) {
 	response.RequireError(http.StatusConflict, apperror.EstimateInProgress)
 }
 
-func TestExpiredReservationPassesToNextRequest(t *testing.T) {
+func TestExpiredReservationIsReplacedByNextRequest(t *testing.T) {
 	f := newFixture(t)
 	client := f.SignUp()
 	var secondErr error

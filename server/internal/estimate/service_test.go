@@ -145,7 +145,7 @@ func TestEstimatorDeadlineIsInsideAppTimeout(t *testing.T) {
 
 func TestFailedEstimateIsCounted(t *testing.T) {
 	f := newFixture(t)
-	f.setResult(nil, errors.New("model is down"))
+	f.setResult(nil, errors.New("model is unavailable"))
 
 	f.SignUp().Post("/estimate", buildRequest())
 

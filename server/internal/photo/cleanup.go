@@ -59,7 +59,7 @@ func (s *Service) updateReferences(ctx context.Context) error {
 	return nil
 }
 
-// deleteNextExpired keeps the row locked until the file is gone, and returns pgx.ErrNoRows when
+// deleteNextExpired keeps the row locked until the file is deleted, and returns pgx.ErrNoRows when
 // no photo is left.
 func (s *Service) deleteNextExpired(ctx context.Context, tx pgx.Tx) error {
 	var userID uuid.UUID
@@ -79,7 +79,7 @@ func (s *Service) deleteNextExpired(ctx context.Context, tx pgx.Tx) error {
 	return s.Store.Delete(ctx, userID, path)
 }
 
-// RequestPurge records, in the transaction that deletes an account, that its photos must go.
+// RequestPurge records, in the transaction that deletes an account, that its photos must be deleted.
 func RequestPurge(ctx context.Context, tx database.Querier, userID uuid.UUID, now time.Time) error {
 	_, err := tx.Exec(ctx, "insert into pending_photo_purges (user_id, requested_at) values ($1, $2)", userID, now)
 	if err != nil {

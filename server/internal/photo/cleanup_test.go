@@ -34,14 +34,21 @@ func buildTombstone(meal apitest.Object) apitest.Object {
 	return apitest.Object{"id": meal["id"], "localDate": meal["localDate"], "updatedAt": deletedAt, "deletedAt": deletedAt}
 }
 
-func TestUnreferencedPhotoIsDeletedOnlyAfterGracePeriod(t *testing.T) {
+func TestUnreferencedPhotoIsKeptDuringGracePeriod(t *testing.T) {
 	f := newFixture(t)
 	path := f.client.CreatePhoto()
 
 	f.runCleanupAfter(t, photo.GracePeriod-time.Second)
-	require.True(t, f.isStored(t, path))
 
-	f.runCleanupAfter(t, time.Second)
+	require.True(t, f.isStored(t, path))
+}
+
+func TestUnreferencedPhotoIsDeletedAfterGracePeriod(t *testing.T) {
+	f := newFixture(t)
+	path := f.client.CreatePhoto()
+
+	f.runCleanupAfter(t, photo.GracePeriod)
+
 	require.False(t, f.isStored(t, path))
 }
 
@@ -59,7 +66,7 @@ func TestGracePeriodStartsWhenLastMealIsDeleted(t *testing.T) {
 	require.False(t, f.isStored(t, path))
 }
 
-func TestSharedPhotoOutlivesOneOfItsMeals(t *testing.T) {
+func TestSharedPhotoIsKeptAfterOneMealIsDeleted(t *testing.T) {
 	f := newFixture(t)
 	path := f.client.CreatePhoto()
 	pushMeal(t, f.client, apitest.BuildMeal().With("photoPath", path))

@@ -34,7 +34,7 @@ func (s *Service) Upload(ctx context.Context, userID uuid.UUID, path string, dat
 	if err := validateJPEG(data); err != nil {
 		return err
 	}
-	// The row comes first, so that no file escapes the cleanup. The statement also waits for a
+	// The row comes first, so that the cleanup finds every file. The statement also waits for a
 	// cleanup that is deleting this path, which would otherwise remove the new file.
 	_, err := s.Pool.Exec(ctx, `
 		insert into photos (user_id, path, unreferenced_since) values ($1, $2, $3)
@@ -47,8 +47,8 @@ func (s *Service) Upload(ctx context.Context, userID uuid.UUID, path string, dat
 	return classifyStoreError(s.Store.Put(ctx, userID, path, data))
 }
 
-// Get returns the photo's bytes. It does not consult the photos table, which a restore can leave
-// behind the store.
+// Get returns the photo's bytes. It does not consult the photos table, which a restore can make
+// older than the store.
 func (s *Service) Get(ctx context.Context, userID uuid.UUID, path string) ([]byte, error) {
 	ctx, cancel := context.WithTimeout(ctx, storeTimeout)
 	defer cancel()

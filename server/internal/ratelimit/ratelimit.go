@@ -56,7 +56,7 @@ func (l *Limiter) Allow(ctx context.Context, rule Rule, key string) error {
 	}
 }
 
-// Refund uncounts one attempt by key, for rules that limit only failures.
+// Refund subtracts one attempt by key, for rules that limit only failures.
 func (l *Limiter) Refund(ctx context.Context, rule Rule, key string) error {
 	_, err := l.pool.Exec(ctx,
 		"update rate_limits set attempt_count = attempt_count - 1 where key_hash = $1 and attempt_count > 0",
