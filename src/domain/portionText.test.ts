@@ -1,4 +1,4 @@
-import { isWeightInGrams, scalePortionText } from './portionText';
+import { calculatePortionRatio, isWeightInGrams, scalePortionText } from './portionText';
 
 describe('scalePortionText', () => {
   it.each([
@@ -43,5 +43,21 @@ describe('isWeightInGrams', () => {
     ['1 glass', false],
   ])('returns for %j %p', (text, expected) => {
     expect(isWeightInGrams(text)).toBe(expected);
+  });
+});
+
+describe('calculatePortionRatio', () => {
+  it.each([
+    ['2 large', '3 large', 1.5],
+    ['2 eggs', '1 Egg', 0.5],
+    ['1 glass', '1,5 glasses', 1.5],
+    ['1 cup', '1/2 cups', 0.5],
+    ['100 g', '250g', 2.5],
+    ['1 cup', '2 slices', undefined],
+    ['2% milk', '1% milk', undefined],
+    ['0 cups', '1 cup', undefined],
+    ['', '1', undefined],
+  ])('from %j to %j is %p', (fromText, toText, expected) => {
+    expect(calculatePortionRatio(fromText, toText, 'en-US')).toBe(expected);
   });
 });

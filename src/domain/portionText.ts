@@ -72,6 +72,27 @@ export function scalePortionText(text: string, factor: number, languageTag: stri
   return countCodePoints(scaledText) <= LIMITS.portionTextLength.max ? scaledText : text;
 }
 
+function normalizeUnit(unitText: string): string {
+  return inflectUnit(unitText.toLowerCase(), false).trim().replace(/s$/, '');
+}
+
+/** Returns the quantity of `toText` over that of `fromText`, if both have the same unit. */
+export function calculatePortionRatio(
+  fromText: string,
+  toText: string,
+  languageTag: string,
+): number | undefined {
+  const from = parseQuantity(fromText, languageTag);
+  const to = parseQuantity(toText, languageTag);
+  const unitText = toText.slice(to.length);
+  const hasSameUnit =
+    normalizeUnit(fromText.slice(from.length)) === normalizeUnit(unitText);
+  if (!from.value || !to.value || !hasSameUnit || NON_QUANTITY_PATTERN.test(unitText)) {
+    return undefined;
+  }
+  return to.value / from.value;
+}
+
 /** Whether `text` is a bare weight such as `150 g`, which would repeat the item's grams. */
 export function isWeightInGrams(text: string): boolean {
   return /^[\d.,]+\s*(?:g|grams?)$/i.test(text);

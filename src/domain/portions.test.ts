@@ -2,6 +2,7 @@ import {
   changeAmounts,
   changeGrams,
   multiplyPortion,
+  scaleToTypedPortion,
   startPortionEdit,
 } from './portions';
 
@@ -80,5 +81,28 @@ describe('multiplyPortion', () => {
 describe('changeAmounts', () => {
   it('keeps kcal when a macro changes', () => {
     expect(changeAmounts(edit, { fatG: 30 }).current).toEqual({ ...EGGS, fatG: 30 });
+  });
+});
+
+describe('scaleToTypedPortion', () => {
+  const typedEdit = changeAmounts(changeAmounts(edit, { portionText: ' large' }), {
+    portionText: '3 large',
+  });
+
+  it('scales from the portion text before the first keystroke', () => {
+    expect(scaleToTypedPortion(typedEdit)?.current).toMatchObject({
+      portionText: '3 large',
+      grams: 150,
+      kcal: 214.5,
+    });
+  });
+
+  it.each([
+    ['kcal is typed', changeAmounts(typedEdit, { kcal: 210 })],
+    ['grams are typed', changeGrams(typedEdit, 150)],
+    ['a multiplier is applied', multiplyPortion(typedEdit, 2)],
+    ['the quantity is restored', changeAmounts(typedEdit, { portionText: '2 large' })],
+  ])('returns undefined after %s', (_, laterEdit) => {
+    expect(scaleToTypedPortion(laterEdit)).toBeUndefined();
   });
 });

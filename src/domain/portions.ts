@@ -1,5 +1,5 @@
 import { scaleNutrients } from './nutrition';
-import { scalePortionText } from './portionText';
+import { calculatePortionRatio, scalePortionText } from './portionText';
 import type { MealItem } from './records';
 
 /** The fields of an item that change with its size. */
@@ -16,6 +16,8 @@ export interface PortionEdit {
   current: ItemAmounts;
   /** A portion text that the user typed already describes the new size. */
   isPortionTextTyped: boolean;
+  /** The portion text that the numbers still describe, after only that text was typed. */
+  previousPortionText?: string;
   languageTag: string;
 }
 
@@ -45,7 +47,7 @@ export function changeGrams(edit: PortionEdit, grams: number | undefined): Porti
     baseline.grams && grams !== undefined ? grams / baseline.grams : factor;
   const current = { ...scaleAmounts(baseline, nextFactor, languageTag), grams };
   if (edit.isPortionTextTyped) current.portionText = edit.current.portionText;
-  return { ...edit, current };
+  return { ...edit, current, previousPortionText: undefined };
 }
 
 /** Sets typed `changes` without scaling; later scaling starts from the result. */
@@ -56,6 +58,10 @@ export function changeAmounts(
   return {
     ...startPortionEdit({ ...edit.current, ...changes }, edit.languageTag),
     isPortionTextTyped: edit.isPortionTextTyped || 'portionText' in changes,
+    previousPortionText:
+      'portionText' in changes
+        ? (edit.previousPortionText ?? edit.current.portionText)
+        : undefined,
   };
 }
 
@@ -65,5 +71,19 @@ export function multiplyPortion(edit: PortionEdit, multiplier: number): PortionE
     edit.current.grams !== scaleAmounts(edit.baseline, edit.factor, languageTag).grams;
   const start = hasTypedGrams ? changeAmounts(edit, {}) : edit;
   const factor = start.factor * multiplier;
-  return { ...start, factor, current: scaleAmounts(start.baseline, factor, languageTag) };
+  const current = scaleAmounts(start.baseline, factor, languageTag);
+  return { ...start, factor, current, previousPortionText: undefined };
+}
+
+/**
+ * Returns the edit whose numbers match a typed change of quantity, such as `2 large` to
+ * `3 large`, or undefined when there is no such change.
+ */
+export function scaleToTypedPortion(edit: PortionEdit): PortionEdit | undefined {
+  const { current, previousPortionText = '', languageTag } = edit;
+  const { portionText } = current;
+  const ratio = calculatePortionRatio(previousPortionText, portionText, languageTag);
+  if (ratio === undefined || ratio === 1) return undefined;
+  const amounts = { ...scaleAmounts(current, ratio, languageTag), portionText };
+  return startPortionEdit(amounts, languageTag);
 }

@@ -71,6 +71,8 @@ export const mealStrings = {
     namePlaceholder: 'Search foods or type your own',
     portion: 'Portion',
     grams: 'Grams',
+    portionHint: 'The numbers are for the old portion.',
+    scaleToPortion: 'Update them',
     scale: 'Scale it all',
     multipliers: [
       { value: 0.5, label: '× ½' },

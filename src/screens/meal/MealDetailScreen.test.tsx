@@ -28,6 +28,16 @@ describe('Meal detail', () => {
     ]);
   });
 
+  it('scales an item to a typed portion on request', async () => {
+    await renderMeal();
+    await pressButton(/^Edit Egg/);
+
+    await fillField('Portion', '1 large');
+    await pressButton('Update them');
+
+    expect(screen.getByLabelText('kcal')).toHaveDisplayValue('71.5');
+  });
+
   it('keeps the precision of untouched fields in German', async () => {
     const item = buildMealItem({ kcal: 1200.256, grams: 1.234, fatG: 130.04 });
     const { stores } = await renderMeal(buildMeal({ items: [item] }), 'de-DE');

@@ -75,6 +75,13 @@ export function AmountFields({ itemForm }: AmountFieldsProps) {
         />
       </View>
       {renderErrors(['portionText', 'grams'])}
+      {itemForm.scaleToPortion && (
+        <Banner
+          tone="info"
+          message={text.portionHint}
+          action={{ label: text.scaleToPortion, onPress: itemForm.scaleToPortion }}
+        />
+      )}
       <View style={styles.wrappingRow}>
         <Text variant="caption" color="textMuted" style={styles.grow}>
           {text.scale}

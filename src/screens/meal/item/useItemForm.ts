@@ -7,6 +7,7 @@ import {
   changeAmounts,
   changeGrams,
   multiplyPortion,
+  scaleToTypedPortion,
   startPortionEdit,
   type ItemAmounts,
   type PortionEdit,
@@ -73,6 +74,10 @@ export function useItemForm({ itemId, initialItem, onEdit }: ItemFormOptions) {
   const listChangedFields = ({ current }: PortionEdit) =>
     AMOUNT_FIELDS.filter((field) => current[field] !== edit.current[field]);
 
+  const applyScaledEdit = (nextEdit: PortionEdit) =>
+    applyEdit(nextEdit, listChangedFields(nextEdit));
+  const typedPortionEdit = scaleToTypedPortion(edit);
+
   return {
     form,
     amounts: edit.current,
@@ -91,10 +96,10 @@ export function useItemForm({ itemId, initialItem, onEdit }: ItemFormOptions) {
       applyEdit(changeAmounts(edit, { [field]: value }));
     },
     setKcal: (kcal: number) => applyEdit(changeAmounts(edit, { kcal }), ['kcal']),
-    multiplyAmounts(multiplier: number) {
-      const nextEdit = multiplyPortion(edit, multiplier);
-      applyEdit(nextEdit, listChangedFields(nextEdit));
-    },
+    multiplyAmounts: (multiplier: number) =>
+      applyScaledEdit(multiplyPortion(edit, multiplier)),
+    /** Absent unless the typed portion has another quantity than the numbers describe. */
+    scaleToPortion: typedPortionEdit && (() => applyScaledEdit(typedPortionEdit)),
     fillFields(amounts: ItemAmounts, name = form.getValues('name')) {
       form.setValue('name', name, { shouldValidate: true });
       applyEdit(startPortionEdit(amounts, languageTag), AMOUNT_FIELDS);
