@@ -43,6 +43,10 @@ export const mealDraftSchema = z.object({
 export type EstimateRequest = z.infer<typeof estimateRequestSchema>;
 export type MealDraft = z.infer<typeof mealDraftSchema>;
 
+function getSourceText(draft: MealDraft): string {
+  return draft.text.replaceAll('\0', '').trim();
+}
+
 export function hasDraftInput(draft: MealDraft): boolean {
   return draft.text.trim() !== '' || draft.photoPath !== undefined;
 }
@@ -88,7 +92,7 @@ export function resumeDraft(
 /** Reuses the ID of an unanswered request with the same input. */
 export function createEstimateRequest(draft: MealDraft): EstimateRequest {
   const { photoPath, mealType } = draft;
-  const text = draft.text.replaceAll('\0', '').trim() || undefined;
+  const text = getSourceText(draft) || undefined;
   const sameRequest = draft.unansweredRequests.find(
     (request) =>
       request.text === text &&
@@ -113,7 +117,7 @@ function createReviewMeal(draft: MealDraft, inputMode: InputMode, now: Date): Me
     ...getDefaultMealTime(draft.date, draft.mealType, now),
     id: createId(),
     mealType: draft.mealType,
-    sourceText: draft.text.trim(),
+    sourceText: getSourceText(draft),
     photoPath: draft.photoPath,
     inputMode,
     items: [],
@@ -146,4 +150,12 @@ export function completeEstimate(
     meal,
     isMealEdited: false,
   };
+}
+
+/** Returns the input that was typed after `meal` went to Review, as a new draft. */
+export function getRemainingDraft(draft: MealDraft, meal: Meal): MealDraft | undefined {
+  const text = getSourceText(draft);
+  if (text === '' || text === meal.sourceText) return undefined;
+  const photoPath = draft.photoPath === meal.photoPath ? undefined : draft.photoPath;
+  return { ...draft, status: 'draft', photoPath, meal: undefined, isMealEdited: false };
 }

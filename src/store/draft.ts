@@ -28,7 +28,6 @@ export function useDraftActions(onWriteError: (error: unknown) => void) {
         if (draft) writeDraft({ ...draft, ...getChanges(draft), editedAtMs: Date.now() });
       },
       replaceDraft: writeDraft,
-      clearDraft: () => writeDraft(undefined),
     };
   }, [storage, onWriteError]);
 }

@@ -34,4 +34,26 @@ describe('Review', () => {
     expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Edit Soup, 210 kcal' })).toBeOnTheScreen();
   });
+
+  it.each([
+    ['a new text is kept', 'chicken salad', 'chicken salad'],
+    ['its own text is cleared', ' soup ', ''],
+  ])('after an earlier meal is saved, %s', async (_, typedText, expected) => {
+    await renderApp({ route });
+    await fillField('What did you eat?', 'soup');
+    await pressButton('Log manually');
+    await fillField('Name', 'Soup');
+    await fillField('kcal', '210');
+    await pressButton('Done');
+    await pressButton('Back');
+    await fillField('What did you eat?', typedText);
+
+    await pressButton('Continue with Soup');
+    await pressButton('Save');
+    await pressButton('Add meal');
+
+    expect(await screen.findByLabelText('What did you eat?')).toHaveDisplayValue(
+      expected,
+    );
+  });
 });

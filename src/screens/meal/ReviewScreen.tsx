@@ -3,7 +3,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { hideToast, showErrorToast, showToast } from '../../components/ui/toast';
-import type { Meal } from '../../domain/records';
+import { getRemainingDraft } from '../../domain/mealDraft';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
@@ -17,8 +17,9 @@ import { useExclusiveAction } from './useExclusiveAction';
 
 /** Edits the draft's meal. Going back loses nothing: Add offers to continue with it. */
 export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
-  const meal = useDraft()?.meal;
-  const { updateDraft, clearDraft } = useDraftActions(showErrorToast);
+  const draft = useDraft();
+  const meal = draft?.meal;
+  const { updateDraft, replaceDraft } = useDraftActions(showErrorToast);
   const { saveMeal } = useJournalActions();
   const { haptics } = useServices();
   const { runAction } = useExclusiveAction();
@@ -26,27 +27,27 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
   const currentDate = useCurrentDate();
   const text = strings.meal.review;
 
-  if (!meal) return <Screen header={<ScreenHeader />}>{null}</Screen>;
+  if (!draft || !meal) return <Screen header={<ScreenHeader />}>{null}</Screen>;
 
   const changeMeal: MealChangeHandler = (getChanges) =>
-    updateDraft((draft) =>
-      draft.meal?.id === meal.id
-        ? { meal: { ...draft.meal, ...getChanges(draft.meal) }, isMealEdited: true }
+    updateDraft(({ meal: current }) =>
+      current?.id === meal.id
+        ? { meal: { ...current, ...getChanges(current) }, isMealEdited: true }
         : {},
     );
 
-  async function saveDraft(reviewedMeal: Meal) {
-    await saveMeal(reviewedMeal);
+  const saveDraft = async () => {
+    await saveMeal(meal);
     haptics.notifySuccess();
     navigation.popToTop();
-    clearDraft();
+    replaceDraft(getRemainingDraft(draft, meal));
     // An item's Undo no longer applies.
     hideToast();
-    if (reviewedMeal.localDate !== currentDate) {
-      const day = formatRelativeDate(reviewedMeal.localDate, currentDate);
+    if (meal.localDate !== currentDate) {
+      const day = formatRelativeDate(meal.localDate, currentDate);
       showToast({ message: text.savedTo(day) });
     }
-  }
+  };
 
   const isManual = meal.inputMode === 'manual';
   return (
@@ -70,7 +71,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>) {
           <Button
             label={strings.common.save}
             disabled={meal.items.length === 0}
-            onPress={() => runAction(() => saveDraft(meal))}
+            onPress={() => runAction(saveDraft)}
           />
         </>
       }
