@@ -147,6 +147,19 @@ test('a meal added while Today shows yesterday is saved there', async ({ page })
   await expect(getButton(page, /^Egg and toast, 222 kcal/)).toBeVisible();
 });
 
+test('Add left open overnight logs to the new day', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-05T19:00:00Z' });
+  await openApp(page, await createTestUser());
+  await getButton(page, 'Add meal').click();
+  await getTextBox(page).fill(SAMPLE_MEAL_TEXT);
+
+  await page.clock.fastForward('13:00:00');
+  await expect(page.getByRole('radio', { name: 'Breakfast' })).toBeChecked();
+  await getButton(page, 'Estimate').click();
+
+  await expect(getButton(page, /^Date and time: Today, 8:0/)).toBeVisible();
+});
+
 test('a double tap on Save stores one meal', async ({ page }) => {
   await openApp(page, await createTestUser());
   await estimateMeal(page);

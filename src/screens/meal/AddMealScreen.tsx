@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { hideToast, showErrorToast } from '../../components/ui/toast';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { strings } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDraft, useDraftActions } from '../../store/draft';
@@ -11,6 +12,7 @@ import { AddMealForm } from './add/AddMealForm';
 
 export function AddMealScreen({ route }: ScreenProps<'AddMeal'>) {
   const date = route.params?.date;
+  const currentDate = useCurrentDate();
   const draft = useDraft();
   const { openDraft } = useDraftActions(showErrorToast);
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
@@ -22,7 +24,8 @@ export function AddMealScreen({ route }: ScreenProps<'AddMeal'>) {
       () => setStatus('failed'),
     );
   }, [openDraft, date]);
-  useEffect(loadDraft, [loadDraft]);
+  // `currentDate` makes a screen that was left open overnight resume on the new day.
+  useEffect(loadDraft, [loadDraft, currentDate]);
   // The previous meal's toast would cover the Estimate button.
   useEffect(() => hideToast(), []);
 
