@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Meal } from '../../domain/records';
+import { createJournalActions } from '../../store/journal/journalActions';
+import { getOpenJournal } from '../../testing/createTestStores';
 import { fillField, listStoredMeals, pressButton } from '../../testing/mealScreens';
 import { buildMeal, buildMealItem } from '../../testing/recordBuilders';
 import { renderApp } from '../../testing/renderApp';
@@ -107,5 +109,35 @@ describe('Meal detail', () => {
     await pressButton('Delete');
 
     expect(listStoredMeals(stores)).toEqual([]);
+  });
+});
+
+describe('Meal detail, when the meal is deleted elsewhere', () => {
+  const meal = buildMeal();
+
+  async function renderEditedMeal() {
+    const { stores } = await renderMeal(meal);
+    await pressButton(/^Edit Egg/);
+    await pressButton('× 2');
+    return createJournalActions(() => getOpenJournal(stores), stores.defaultPreferences);
+  }
+
+  it('says that saving an edit restores it', async () => {
+    const { deleteMeal } = await renderEditedMeal();
+    await pressButton('Done');
+
+    await act(() => deleteMeal(meal.id));
+
+    expect(screen.getByText(/Saving brings it back/)).toBeOnTheScreen();
+  });
+
+  it('shows it as gone after a discarded edit', async () => {
+    const { deleteMeal } = await renderEditedMeal();
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await act(() => deleteMeal(meal.id));
+
+    expect(screen.getByText('This meal is gone')).toBeOnTheScreen();
   });
 });

@@ -37,8 +37,9 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
   // Unsaved edits survive a change or a deletion that arrives from another device.
   const [editedMeal, setEditedMeal] = useState<Meal>();
   const meal = editedMeal ?? storedMeal;
-  const hasChanges =
-    !!editedMeal && !(storedMeal && areMealsEqual(editedMeal, storedMeal));
+  const isStored = (candidate: Meal) =>
+    !!storedMeal && areMealsEqual(candidate, storedMeal);
+  const hasChanges = !!editedMeal && !isStored(editedMeal);
   const { skipConfirmation } = useDiscardConfirmation(hasChanges);
 
   if (!meal) {
@@ -49,7 +50,7 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
             icon="trash-outline"
             title={text.missingTitle}
             message={text.missingMessage}
-            action={{ label: text.backToJournal, onPress: navigation.goBack }}
+            action={{ label: text.goBack, onPress: navigation.goBack }}
           />
         )}
       </Screen>
@@ -57,7 +58,11 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
   }
 
   const changeMeal: MealChangeHandler = (getChanges) =>
-    setEditedMeal((current = meal) => ({ ...current, ...getChanges(current) }));
+    setEditedMeal((current = meal) => {
+      const changedMeal = { ...current, ...getChanges(current) };
+      // After a reverted edit, the screen follows the stored meal again.
+      return isStored(changedMeal) ? undefined : changedMeal;
+    });
 
   const closeScreen = () => {
     skipConfirmation();
@@ -86,8 +91,8 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
   };
 
   const linkFavorite = (favoriteId: string) => {
-    if (editedMeal) changeMeal(() => ({ favoriteId }));
-    if (!hasChanges) saveMeal({ ...meal, favoriteId }).catch(showErrorToast);
+    if (hasChanges) changeMeal(() => ({ favoriteId }));
+    else saveMeal({ ...meal, favoriteId }).catch(showErrorToast);
   };
 
   const relogMeal = async () => {
@@ -118,6 +123,12 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
         )
       }
     >
+      {!storedMeal && !isRunning && (
+        <Banner
+          title={text.deletedElsewhereTitle}
+          message={text.deletedElsewhereMessage}
+        />
+      )}
       {storedMeal?.rejection && (
         <Banner
           title={text.rejectedTitle}
