@@ -128,3 +128,18 @@ describe('preserveUneditedValue', () => {
     expect(preserveUneditedValue(12.7, 12.649)).toBe(12.7);
   });
 });
+
+test.each([
+  ['2.100', 'en-US'],
+  ['2,100', 'de-DE'],
+])('an integer field reads %j in %s as 2100', (text, languageTag) => {
+  const range = { min: 1, max: 10000 };
+  const schema = createTypedNumberSchema({
+    languageTag,
+    range,
+    message: '',
+    isInteger: true,
+  });
+
+  expect(schema.parse(text)).toBe(2100);
+});

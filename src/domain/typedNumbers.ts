@@ -28,27 +28,36 @@ function convertToAscii(character: string): string {
   return character.replace(/[٫．]/, '.').replace('，', ',');
 }
 
-function parseGroupedNumber(text: string, languageTag: string): number | undefined {
+function parseGroupedNumber(
+  text: string,
+  languageTag: string,
+  isInteger: boolean,
+): number | undefined {
   const [, integerPart, groupSeparator, decimalSeparator, fraction = ''] =
     GROUPED_PATTERN.exec(text) ?? [];
   if (integerPart === undefined || groupSeparator === decimalSeparator) return undefined;
   // `1,200` alone is ambiguous: it is a decimal where the locale writes decimals that way.
-  if (DECIMAL_PATTERN.test(text) && groupSeparator === getDecimalSeparator(languageTag)) {
-    return undefined;
-  }
+  const isDecimal =
+    DECIMAL_PATTERN.test(text) && groupSeparator === getDecimalSeparator(languageTag);
+  if (isDecimal && !isInteger) return undefined;
   return Number(`${integerPart.replace(/\D/g, '')}.${fraction}`);
 }
 
 /**
  * Parses a non-negative number with a decimal point or comma and optional digit groups.
- * Returns `undefined` for any other `text`, including an empty one.
+ * Returns `undefined` for any other `text`, including an empty one. With `isInteger`,
+ * `2.100` and `2,100` are 2100 in every locale.
  */
-export function parseTypedNumber(text: string, languageTag: string): number | undefined {
+export function parseTypedNumber(
+  text: string,
+  languageTag: string,
+  isInteger = false,
+): number | undefined {
   const trimmedText = text.trim();
   if (trimmedText.length > MAX_TEXT_LENGTH) return undefined;
   const asciiText = Array.from(trimmedText, convertToAscii).join('');
   return (
-    parseGroupedNumber(asciiText, languageTag) ??
+    parseGroupedNumber(asciiText, languageTag, isInteger) ??
     (DECIMAL_PATTERN.test(asciiText) ? Number(asciiText.replace(',', '.')) : undefined)
   );
 }
@@ -83,7 +92,7 @@ export function createOptionalTypedNumberSchema(rules: TypedNumberRules) {
   const { languageTag, range, message, isInteger } = rules;
   return z.string().transform((text, context): number | undefined => {
     if (text.trim() === '') return undefined;
-    const parsedValue = parseTypedNumber(text, languageTag) ?? NaN;
+    const parsedValue = parseTypedNumber(text, languageTag, isInteger) ?? NaN;
     const value = isInteger ? Math.round(parsedValue) : parsedValue;
     if (value >= range.min && value <= range.max) return value;
     context.addIssue({ code: 'custom', message });
