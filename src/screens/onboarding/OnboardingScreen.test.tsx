@@ -71,6 +71,17 @@ test('switching units converts the typed weight', async () => {
   expect(screen.getByLabelText('Weight (lb)')).toHaveDisplayValue('132.3');
 });
 
+test('switching units and back restores the typed weight', async () => {
+  const { user } = await renderMeasurementsStep();
+  await user.press(screen.getByRole('radio', { name: 'lb and ft' }));
+  fireEvent.changeText(screen.getByLabelText('Weight (lb)'), '150');
+
+  await user.press(screen.getByRole('radio', { name: 'kg and cm' }));
+  await user.press(screen.getByRole('radio', { name: 'lb and ft' }));
+
+  expect(screen.getByLabelText('Weight (lb)')).toHaveDisplayValue('150');
+});
+
 test('the Android back button returns to the previous answer', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');

@@ -32,7 +32,9 @@ export function useOnboarding() {
   const [suggestion, setSuggestion] = useState<AvailableSuggestion>();
   const step = history.at(-1) ?? 'sex';
 
-  const schema = createProfileFormSchema(storedAnswers, { units, languageTag });
+  // The unrounded answers at the last change of units, so that switching back is exact.
+  const [convertedAnswers, setConvertedAnswers] = useState(storedAnswers);
+  const schema = createProfileFormSchema(convertedAnswers, { units, languageTag });
   const initialValues = createProfileFormValues(storedAnswers, { units, languageTag });
   const { control, formState, getValues, handleSubmit, reset, trigger } = useForm({
     resolver: zodResolver(schema),
@@ -65,6 +67,7 @@ export function useOnboarding() {
     const answers = schema.parse(getValidValues());
     const converted = createProfileFormValues(answers, { units: nextUnits, languageTag });
     reset({ ...converted, weight: converted.weight || getValues('weight') });
+    setConvertedAnswers(answers);
     setUnits(nextUnits);
   }
 
