@@ -1,5 +1,6 @@
 import { ApiError, type ApiErrorCode } from '../api/ApiError';
 
+export const ESTIMATE_FAILED_TEXT = 'Couldn’t estimate — try again or log manually';
 const GENERIC_TEXT = 'That didn’t work. Please try again.';
 const SERVER_TEXT = 'Mealjot is having trouble right now. Please try again in a moment.';
 
@@ -24,7 +25,7 @@ const TEXT_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
     'That’s too large to send. Photos can be up to 5 MB and recordings 3 MB.',
   unsupported_media_type: 'That kind of file isn’t supported.',
   no_speech: 'We couldn’t hear anything. Try again a little closer to the microphone.',
-  estimate_failed: 'Couldn’t estimate — try again or log manually',
+  estimate_failed: ESTIMATE_FAILED_TEXT,
   transcription_failed: 'Couldn’t turn that into text. Try again or type it instead.',
   internal_error: SERVER_TEXT,
   service_unavailable: SERVER_TEXT,

@@ -1,3 +1,10 @@
+import { common } from './common';
+import { ESTIMATE_FAILED_TEXT } from './errors';
+
+/** Lowers "Yesterday"; a date keeps the case of its locale. */
+const formatMidSentenceDay = (day: string) =>
+  day === common.yesterday ? day.toLowerCase() : day;
+
 export const mealStrings = {
   mealType: 'Meal type',
   add: {
@@ -7,7 +14,7 @@ export const mealStrings = {
     counter: (count: string, limit: string) => `${count} / ${limit}`,
     textRequired: 'Type what you ate, or add a photo.',
     textTooLong: (limit: string) => `Please keep it to ${limit} characters.`,
-    loggingFor: (day: string) => `Logging for: ${day}`,
+    loggingFor: (day: string) => `Logging for ${formatMidSentenceDay(day)}`,
     chooseDay: 'Choose the day',
     offlineTitle: 'Internet needed',
     offlineMessage: 'for estimates and voice. You can still log by hand.',
@@ -16,7 +23,8 @@ export const mealStrings = {
     estimate: 'Estimate',
     logManually: 'Log manually',
     frequentMeals: 'Your usuals',
-    noFrequentMeals: 'Meals you log will show up here, ready to add in one tap.',
+    noFrequentMeals: (mealType: string) =>
+      `Log a ${mealType.toLowerCase()}, and next time you can add it here in one tap.`,
     fromFavorites: 'From favorites',
     logMeal: (title: string, kcal: string) => `Log ${title}, ${kcal}`,
     clear: 'Clear',
@@ -34,7 +42,7 @@ export const mealStrings = {
     inProgress: 'Estimating…',
     progressMessage: 'Working out the numbers',
     interrupted: 'Your last estimate didn’t finish. Tap Estimate to pick it up.',
-    failed: 'Couldn’t estimate — try again or log manually',
+    failed: ESTIMATE_FAILED_TEXT,
     recovered: 'Your earlier estimate came through. Here it is.',
   },
   consent: {
@@ -49,7 +57,7 @@ export const mealStrings = {
     manualTitle: 'New meal',
     disclaimer: 'An estimate, not medical advice. Please check it.',
     manualDisclaimer: 'Values are estimates, not medical advice.',
-    savedTo: (day: string) => `Saved to ${day}`,
+    savedTo: (day: string) => `Logged for ${formatMidSentenceDay(day)}`,
   },
   editor: {
     kcalTotal: 'kcal total',
@@ -60,7 +68,7 @@ export const mealStrings = {
     itemLimit: (limit: number) => `A meal can have up to ${limit} items.`,
     needsValues: 'No numbers yet. Tap to add them.',
     sourceText: 'You wrote',
-    addPhoto: 'Add a picture',
+    addPhoto: 'Add a photo',
   },
   item: {
     editTitle: 'Edit item',
@@ -119,6 +127,7 @@ export const mealStrings = {
   },
   quickLog: {
     logged: (title: string) => `${title} logged`,
-    loggedFor: (title: string, day: string) => `${title} logged for ${day}`,
+    loggedFor: (title: string, day: string) =>
+      `${title} logged for ${formatMidSentenceDay(day)}`,
   },
 };

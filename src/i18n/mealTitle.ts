@@ -2,6 +2,10 @@ import { common } from './common';
 
 type NamedItems = readonly { name: string }[];
 
+/** In a list, the suffix of "White rice, cooked" would read as another item. */
+const PREPARATION_SUFFIX =
+  /, (?:cooked|raw|dry|baked|boiled|fried|grilled|roasted|steamed|black|\d%)$/;
+
 // Only an ordinary capitalized name is lowered: "Big Mac" and "BLT" keep their case.
 function toMidSentenceCase(name: string): string {
   const tail = name.slice(1);
@@ -9,7 +13,9 @@ function toMidSentenceCase(name: string): string {
 }
 
 function listItemNames(items: NamedItems): string[] {
-  return items.map(({ name }, index) => (index === 0 ? name : toMidSentenceCase(name)));
+  return items
+    .map(({ name }) => (items.length > 1 ? name.replace(PREPARATION_SUFFIX, '') : name))
+    .map((name, index) => (index === 0 ? name : toMidSentenceCase(name)));
 }
 
 /** Returns "Egg, toast, latte". */

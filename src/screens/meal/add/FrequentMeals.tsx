@@ -84,7 +84,7 @@ export function FrequentMeals({
         {!isLoaded && <MealRowSkeleton />}
         {isLoaded && sources.length === 0 && (
           <Text variant="caption" color="textMuted" style={styles.note}>
-            {text.noFrequentMeals}
+            {text.noFrequentMeals(strings.common.mealTypes[mealType])}
           </Text>
         )}
         {sources.map((source) => (
