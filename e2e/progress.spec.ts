@@ -1,65 +1,60 @@
-import type { ApiSchemas } from '../src/api/apiTypes';
 import { buildMeal, buildMealItem } from '../src/testing/recordBuilders';
+import { openSettingsRow } from './support/accountActions';
 import { openApp } from './support/openApp';
-import {
-  buildWeightRecord,
-  COMPLETE_PROFILE,
-  getPastDate,
-  openSettingsRow,
-} from './support/progressData';
+import { buildWeightRecord, COMPLETE_PROFILE, getPastDate } from './support/progressData';
 import { expect, getButton, openTab, test } from './support/test';
-import { createTestUser, type TestUser } from './support/testUser';
+import { createTestUser, pullRecords } from './support/testUser';
 
 /** The light theme's `ringEnd`, as the browser serializes it. */
 const BAR_COLOR = 'rgb(22, 163, 74)';
 
-async function pullRecords(user: TestUser) {
-  return (await user.api.get<ApiSchemas['PullResponse']>('/sync')).data;
-}
+test(
+  'pregnancy disables Suggest with a reason and keeps manual targets editable',
+  { tag: '@acceptance-8' },
+  async ({ page }) => {
+    const user = await createTestUser({
+      profiles: [{ ...COMPLETE_PROFILE, pregnantOrBreastfeeding: true }],
+      weights: [buildWeightRecord(0, 60)],
+    });
+    await openApp(page, user);
 
-test('pregnancy disables Suggest with a reason and keeps manual targets editable @acceptance-8', async ({
-  page,
-}) => {
-  const user = await createTestUser({
-    profiles: [{ ...COMPLETE_PROFILE, pregnantOrBreastfeeding: true }],
-    weights: [buildWeightRecord(0, 60)],
-  });
-  await openApp(page, user);
+    await openSettingsRow(page, /^Daily targets/);
 
-  await openSettingsRow(page, 'Daily targets');
+    await expect(getButton(page, 'Suggest')).toBeDisabled();
+    await expect(page.getByText('aren’t suggested during pregnancy')).toBeVisible();
+    await page.getByLabel('Calories (kcal)').fill('2,300');
+    await getButton(page, 'Save targets').click();
+    await expect
+      .poll(() => pullRecords(user))
+      .toMatchObject({ targets: [{ kcal: 2300, source: 'manual' }] });
+  },
+);
 
-  await expect(getButton(page, 'Suggest')).toBeDisabled();
-  await expect(page.getByText('aren’t suggested during pregnancy')).toBeVisible();
-  await page.getByLabel('Calories (kcal)').fill('2,300');
-  await getButton(page, 'Save targets').click();
-  await expect
-    .poll(() => pullRecords(user))
-    .toMatchObject({ targets: [{ kcal: 2300, source: 'manual' }] });
-});
+test(
+  'Trends draws five weights as five points in pounds',
+  { tag: '@acceptance-12' },
+  async ({ page }) => {
+    const user = await createTestUser({
+      preferences: [{ units: 'imperial' }],
+      weights: [
+        buildWeightRecord(200, 75),
+        buildWeightRecord(30, 73),
+        buildWeightRecord(20, 73.5),
+        buildWeightRecord(10, 72.5),
+        buildWeightRecord(0, 72),
+      ],
+    });
+    await openApp(page, user);
 
-test('Trends draws five weights as five points in pounds @acceptance-12', async ({
-  page,
-}) => {
-  const user = await createTestUser({
-    preferences: [{ units: 'imperial' }],
-    weights: [
-      buildWeightRecord(200, 75),
-      buildWeightRecord(30, 73),
-      buildWeightRecord(20, 73.5),
-      buildWeightRecord(10, 72.5),
-      buildWeightRecord(0, 72),
-    ],
-  });
-  await openApp(page, user);
+    await openTab(page, 'Trends');
 
-  await openTab(page, 'Trends');
-
-  const chart = page.getByRole('img', {
-    name: /5 entries, from 165\.3 lb .* to 158\.7 lb/,
-  });
-  await expect(chart.locator('circle')).toHaveCount(5);
-  await expect(chart.getByText('160', { exact: true })).toBeVisible();
-});
+    const chart = page.getByRole('img', {
+      name: /5 entries, from 165\.3 lb .* to 158\.7 lb/,
+    });
+    await expect(chart.locator('circle')).toHaveCount(5);
+    await expect(chart.getByText('160', { exact: true })).toBeVisible();
+  },
+);
 
 test('onboarding shows once per account, not once per phone', async ({
   page,
@@ -84,7 +79,7 @@ test('turning on pregnancy clears suggested targets and says so', async ({ page 
     targets: [{ kcal: 1815, proteinG: 96, source: 'suggested' }],
   });
   await openApp(page, user);
-  await openSettingsRow(page, 'Profile');
+  await openSettingsRow(page, /^Profile/);
 
   await page.getByRole('switch', { name: 'Pregnant or breastfeeding' }).click();
   await getButton(page, 'Save profile').click();
@@ -100,7 +95,7 @@ test('turning on pregnancy clears suggested targets and says so', async ({ page 
 test('a weight added offline reaches the server after reconnecting', async ({ page }) => {
   const user = await createTestUser();
   await openApp(page, user);
-  await openSettingsRow(page, 'Weight');
+  await openSettingsRow(page, /^Weight/);
   await getButton(page, 'Add weight').click();
   await page.context().setOffline(true);
 
@@ -167,12 +162,12 @@ test.describe('in German', () => {
     const { profiles, weights, targets } = await pullRecords(user);
     await openApp(page, user);
 
-    await openSettingsRow(page, 'Profile');
+    await openSettingsRow(page, /^Profile/);
     await expect(page.getByLabel('Height (cm)')).toHaveValue('180,3');
     await getButton(page, 'Save profile').click();
-    await openSettingsRow(page, 'Daily targets');
+    await openSettingsRow(page, /^Daily targets/);
     await getButton(page, 'Save targets').click();
-    await openSettingsRow(page, 'Weight');
+    await openSettingsRow(page, /^Weight/);
     await getButton(page, /, 72,1 kg$/).click();
     await getButton(page, 'Save').click();
     await getButton(page, 'Back').click();

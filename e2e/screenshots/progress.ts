@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { openSettingsRow } from '../support/accountActions';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
-import {
-  buildWeightRecord,
-  COMPLETE_PROFILE,
-  openSettingsRow,
-} from '../support/progressData';
+import { buildWeightRecord, COMPLETE_PROFILE } from '../support/progressData';
 import { expect, getButton, openTab, test } from '../support/test';
 import { createTestUser, pushRecords } from '../support/testUser';
 
@@ -45,7 +42,7 @@ test('targets and profile', async ({ page }) => {
     page,
     await createTestUser({ hasSampleJournal: true, profiles: [COMPLETE_PROFILE] }),
   );
-  await openSettingsRow(page, 'Daily targets');
+  await openSettingsRow(page, /^Daily targets/);
   await captureScreen(page, 'targets');
   await getField(page, 'Fat (g)').fill('5000');
   await getButton(page, 'Save targets').click();
@@ -53,11 +50,11 @@ test('targets and profile', async ({ page }) => {
   await getButton(page, 'Suggest').click();
   await captureScreen(page, 'targets-suggested');
   await getButton(page, 'Save targets').click();
-  await openSettingsRow(page, 'Profile');
+  await openSettingsRow(page, /^Profile/);
   await page.getByRole('switch', { name: 'Pregnant or breastfeeding' }).click();
   await captureScreen(page, 'profile-pregnant');
   await getButton(page, 'Save profile').click();
-  await openSettingsRow(page, 'Daily targets');
+  await openSettingsRow(page, /^Daily targets/);
   await captureScreen(page, 'targets-pregnant');
 });
 
@@ -75,7 +72,7 @@ test('a new account', async ({ page }) => {
   await getButton(page, 'Save').click();
   await captureScreen(page, 'weight-1-entry');
   await getButton(page, 'Back').click();
-  await openSettingsRow(page, 'Daily targets');
+  await openSettingsRow(page, /^Daily targets/);
   await captureScreen(page, 'targets-incomplete');
   await getButton(page, 'Open profile').click();
   await captureScreen(page, 'profile-empty');
@@ -102,7 +99,7 @@ test('five weights', async ({ page }) => {
     buildWeightRecord(0, 72),
   ];
   await openApp(page, await createTestUser({ weights }));
-  await openSettingsRow(page, 'Weight');
+  await openSettingsRow(page, /^Weight/);
   await captureScreen(page, 'weight-5-entries');
   await getButton(page, /^Today, 72\.0 kg/).click();
   await captureScreen(page, 'weight-form-edit');
@@ -119,7 +116,7 @@ test('1,000 weights', async ({ page }) => {
   await pushRecords(user.api, { weights: weights.slice(0, 500) });
   await pushRecords(user.api, { weights: weights.slice(500) });
   await openApp(page, user);
-  await openSettingsRow(page, 'Weight');
+  await openSettingsRow(page, /^Weight/);
   await captureScreen(page, 'weight-1000-entries-quarter');
   await page.getByRole('radio', { name: 'All' }).click();
   await captureScreen(page, 'weight-1000-entries-all');

@@ -1,8 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { addDays } from '../../src/domain/dates';
 import { getWeightId } from '../../src/domain/ids';
-import { openTab } from './test';
 
 export const COMPLETE_PROFILE = {
   sex: 'female',
@@ -19,9 +16,4 @@ export function getPastDate(daysAgo: number): string {
 export function buildWeightRecord(daysAgo: number, kg: number) {
   const date = getPastDate(daysAgo);
   return { id: getWeightId(date), date, kg };
-}
-
-export async function openSettingsRow(page: Page, label: string): Promise<void> {
-  await openTab(page, 'Settings');
-  await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
 }

@@ -44,6 +44,10 @@ export async function pushRecords(api: AxiosInstance, records: TestRecords) {
   if (failure) throw new Error(`push test records: ${JSON.stringify(failure)}`);
 }
 
+export async function pullRecords({ api }: TestUser) {
+  return (await api.get<ApiSchemas['PullResponse']>('/sync')).data;
+}
+
 /** Creates an account of its own for one test, so that tests can run in parallel. */
 export async function createTestUser({
   isPro = false,

@@ -5,7 +5,7 @@ import { countCodePoints } from './records';
 export const PASSWORD_MIN_LENGTH = 8;
 /** bcrypt's limit. */
 export const PASSWORD_MAX_BYTES = 72;
-export const RESET_CODE_LENGTH = 6;
+const RESET_CODE_LENGTH = 6;
 
 // Accepts non-ASCII addresses, which zod's default pattern refuses.
 const emailSchema = z.email({ pattern: /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/ }).max(254);

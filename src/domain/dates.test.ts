@@ -1,4 +1,4 @@
-import { addDays, getClockTime, getWeekStart, listDates, listWeekDates } from './dates';
+import { addDays, getClockTime, getWeekStart, listDates } from './dates';
 
 test.each([
   ['2027-01-31', 1, '2027-02-01'],
@@ -28,7 +28,9 @@ test.each([
 test.each(['2027-03-14', '2027-11-07'])(
   'the week of the daylight-saving change on %s has seven distinct days',
   (date) => {
-    expect(new Set(listWeekDates(date, 1)).size).toBe(7);
+    const start = getWeekStart(date, 1);
+
+    expect(new Set(listDates(start, addDays(start, 6))).size).toBe(7);
   },
 );
 

@@ -44,6 +44,11 @@ export function toInstant(
   );
 }
 
+/** Returns the last minute of `date`, the upper bound of a picker that allows that day. */
+export function getEndOfDay(date: LocalDate): Date {
+  return toInstant(date, { hour: 23, minute: 59 });
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
 }
@@ -66,16 +71,6 @@ export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
   return addDays(date, -((weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
 }
 
-export function listWeekDates(date: LocalDate, firstWeekday: number): LocalDate[] {
-  const start = getWeekStart(date, firstWeekday);
-  return listDates(start, addDays(start, DAYS_PER_WEEK - 1));
-}
-
-/** Returns `YYYY-MM`. */
-export function getMonthKey(date: LocalDate): string {
-  return date.slice(0, 7);
-}
-
 export function createMealTime(instant: Date): MealTime {
   return {
     eatenAt: instant.toISOString(),
@@ -85,10 +80,9 @@ export function createMealTime(instant: Date): MealTime {
   };
 }
 
-/** Returns the meal time for the clock time of `now` on `date`. */
-export function createMealTimeOnDate(date: LocalDate, now: Date): MealTime {
-  const time = { hour: now.getHours(), minute: now.getMinutes() };
-  return createMealTime(date === toLocalDate(now) ? now : toInstant(date, time));
+/** Returns the clock time of `instant` in the phone's current time zone. */
+export function toClockTime(instant: Date): ClockTime {
+  return { hour: instant.getHours(), minute: instant.getMinutes() };
 }
 
 /** Returns the time that the clock showed where the meal was eaten. */

@@ -1,4 +1,6 @@
 export const MACROS = ['proteinG', 'carbsG', 'fatG'] as const;
+export const NUTRIENTS = ['kcal', ...MACROS] as const;
+
 export type Macro = (typeof MACROS)[number];
 export type Macros = Record<Macro, number>;
 

@@ -22,11 +22,11 @@ export interface Range {
 }
 
 export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
-export const INPUT_MODES = ['text', 'photo', 'voice', 'manual', 'favorite'] as const;
+const INPUT_MODES = ['text', 'photo', 'voice', 'manual', 'favorite'] as const;
 export const SEXES = ['female', 'male', 'unspecified'] as const;
 export const ACTIVITY_LEVELS = ['sedentary', 'light', 'moderate', 'high'] as const;
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 /** Counts Unicode code points, as the server does; `length` counts an emoji twice. */
 export function countCodePoints(text: string): number {

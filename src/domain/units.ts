@@ -11,7 +11,7 @@ export interface FeetAndInches {
   inches: number;
 }
 
-export function roundToTenth(value: number): number {
+function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 

@@ -46,7 +46,7 @@ export function calculateWeightTrend(
 
 /**
  * Selects from `entries` (oldest first) those of the `dayCount` days up to `endDate`,
- * reaching further back until there are five.
+ * plus earlier ones up to a total of five.
  */
 export function selectChartEntries(
   entries: readonly WeightEntry[],

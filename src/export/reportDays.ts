@@ -1,5 +1,5 @@
 import type { DailyIntake } from '../domain/intakeSummary';
-import { MACROS, sumNutrients, type Nutrients } from '../domain/nutrition';
+import { MACROS, NUTRIENTS, sumNutrients, type Nutrients } from '../domain/nutrition';
 import type { Meal, MealItem } from '../domain/records';
 import { common } from '../i18n/common';
 import type { Formatters } from '../i18n/formatters';
@@ -7,9 +7,7 @@ import { report } from '../i18n/report';
 import { html, type Html } from './html';
 
 function renderNutrientCells(nutrients: Nutrients, { formatNumber }: Formatters): Html[] {
-  return [nutrients.kcal, ...MACROS.map((macro) => nutrients[macro])].map(
-    (value) => html`<td>${formatNumber(value)}</td>`,
-  );
+  return NUTRIENTS.map((nutrient) => html`<td>${formatNumber(nutrients[nutrient])}</td>`);
 }
 
 function renderItemRow(item: MealItem, formatters: Formatters): Html {

@@ -4,6 +4,7 @@ import {
   calculateMacroShares,
   calculateRatio,
   MACROS,
+  NUTRIENTS,
   sumMealNutrients,
   sumNutrients,
   type Nutrients,
@@ -107,7 +108,7 @@ function renderTargets(
   average: Nutrients | undefined,
   formatters: Formatters,
 ): Html {
-  const rows = (['kcal', ...MACROS] as const).flatMap((nutrient) => {
+  const rows = NUTRIENTS.flatMap((nutrient) => {
     const target = targets[nutrient];
     if (target === undefined) return [];
     const label = nutrient === 'kcal' ? report.calories : common.macros[nutrient];

@@ -1,4 +1,4 @@
-const countDays = (count: number) => (count === 1 ? '1 day' : `${count} days`);
+const formatDayCount = (count: number) => (count === 1 ? '1 day' : `${count} days`);
 
 export const trendsStrings = {
   title: 'Trends',
@@ -38,7 +38,7 @@ export const trendsStrings = {
       `You ate ${intake} a day over ${dayCount} logged days, and your weight trend ${isLoss ? 'fell' : 'rose'} ${weight} a week.`,
     margin: (kcal: string) => `Give or take ${kcal}. This never changes your targets.`,
     partialDays: (count: number) =>
-      `We left out ${countDays(count)} that looked partly logged.`,
+      `We left out ${formatDayCount(count)} that looked partly logged.`,
     intro: 'Mealjot can work out what you burn from your meals and your weight.',
     loggedDays: 'Fully logged days before today',
     weightSpan: 'Days from first to last weigh-in',

@@ -11,7 +11,7 @@ export function useDraft(): MealDraft | undefined {
   return useAccountValue(DRAFT).value;
 }
 
-/** Changes show at once. After `onWriteError`, the draft lives on in memory only. */
+/** Changes show at once. After `onWriteError`, the draft remains in memory only. */
 export function useDraftActions(onWriteError: (error: unknown) => void) {
   const storage = useAccountStorage();
   return useMemo(() => {

@@ -12,7 +12,7 @@ import { strings } from '../../i18n';
 import { spacing } from '../../theme/tokens';
 import type { ExportRange } from './useExportRange';
 
-// Bounds the number of days that a report has to walk through.
+// Bounds the number of days that a report iterates over.
 const EARLIEST_DATE = '2000-01-01';
 
 export function DateRangePicker({

@@ -13,11 +13,11 @@ import { DateRangePicker } from './DateRangePicker';
 import { useExport, type ExportFormat } from './useExport';
 import { useExportRange } from './useExportRange';
 
-const texts = strings.export;
+const text = strings.export;
 
 const FORMAT_OPTIONS: Option<ExportFormat>[] = [
-  { value: 'pdf', icon: 'document-text', ...texts.formats.pdf },
-  { value: 'csv', icon: 'grid', iconColor: 'carbs', ...texts.formats.csv },
+  { value: 'pdf', icon: 'document-text', ...text.formats.pdf },
+  { value: 'csv', icon: 'grid', iconColor: 'carbs', ...text.formats.csv },
 ];
 
 /** About 200 pages. */
@@ -34,19 +34,19 @@ export function ExportScreen() {
   const isLoaded = areMealsLoaded && exportRange.isFinal;
   const isEmpty = isLoaded && mealCount + weightCount === 0;
   const entryCounts = [
-    mealCount > 0 && texts.mealCount(mealCount, formatNumber(mealCount)),
-    weightCount > 0 && texts.weightCount(weightCount, formatNumber(weightCount)),
+    mealCount > 0 && text.mealCount(mealCount, formatNumber(mealCount)),
+    weightCount > 0 && text.weightCount(weightCount, formatNumber(weightCount)),
   ].filter(Boolean);
 
   return (
     <Screen
-      header={<ScreenHeader title={texts.title} />}
+      header={<ScreenHeader title={text.title} />}
       footer={
         <>
-          {isEmpty && <Banner icon="calendar-clear-outline" message={texts.empty} />}
-          {sharing.isError && <Banner tone="danger" message={texts.failed} />}
+          {isEmpty && <Banner icon="calendar-clear-outline" message={text.empty} />}
+          {sharing.isError && <Banner tone="danger" message={text.failed} />}
           <Button
-            label={texts.actions[format]}
+            label={text.actions[format]}
             icon="share-outline"
             disabled={isEmpty}
             isLoading={!isLoaded || sharing.isPending}
@@ -55,21 +55,21 @@ export function ExportScreen() {
         </>
       }
     >
-      <SectionHeader title={texts.formatTitle} />
+      <SectionHeader title={text.formatTitle} />
       <OptionList
-        label={texts.formatTitle}
+        label={text.formatTitle}
         options={FORMAT_OPTIONS}
         value={format}
         onChange={setFormat}
       />
       <SectionHeader
-        title={texts.rangeTitle}
+        title={text.rangeTitle}
         detail={isLoaded ? entryCounts.join(' · ') : undefined}
         style={{ marginTop: spacing.sm }}
       />
       <DateRangePicker {...exportRange} />
       {format === 'pdf' && mealCount > LONG_REPORT_MEAL_COUNT && (
-        <Banner tone="info" message={texts.longReport} />
+        <Banner tone="info" message={text.longReport} />
       )}
     </Screen>
   );

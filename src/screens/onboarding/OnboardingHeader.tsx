@@ -35,7 +35,7 @@ export function OnboardingHeader({
         {Array.from({ length: stepCount }, (_, index) => (
           <View
             key={index}
-            style={[styles.segment, index < stepNumber && styles.reached]}
+            style={[styles.segment, index < stepNumber && styles.activeSegment]}
           />
         ))}
       </View>
@@ -61,6 +61,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.control,
   },
-  reached: { backgroundColor: colors.primary },
+  activeSegment: { backgroundColor: colors.primary },
   skip: { minWidth: sizes.touchTarget },
 }));

@@ -23,7 +23,7 @@ import {
 } from '../../store/sessionHooks';
 import { useStores } from '../../store/StoreProvider';
 
-const texts = strings.settings.deleteAccount;
+const text = strings.settings.deleteAccount;
 
 function useAccountDeletion() {
   const api = useApi();
@@ -40,7 +40,7 @@ function useAccountDeletion() {
           throw error;
       }
       await clearDeletedAccount();
-      showToast({ message: texts.done });
+      showToast({ message: text.done });
     },
   });
 }
@@ -53,17 +53,17 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   async function confirmAndDelete() {
     const isConfirmed = await requestConfirmation({
-      title: texts.confirmTitle,
-      message: texts.confirmMessage,
-      confirmLabel: texts.confirm,
+      title: text.confirmTitle,
+      message: text.confirmMessage,
+      confirmLabel: text.confirm,
       isDestructive: true,
     });
     if (isConfirmed) deletion.mutate();
   }
 
-  function renderObstacle() {
+  function renderNotice() {
     if (!isOnline) {
-      const { offlineTitle, offlineMessage } = texts;
+      const { offlineTitle, offlineMessage } = text;
       return (
         <Banner icon="cloud-offline" title={offlineTitle} message={offlineMessage} />
       );
@@ -72,7 +72,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       const onPress = () => navigation.navigate('SignIn');
       return (
         <Banner
-          message={texts.expiredMessage}
+          message={text.expiredMessage}
           action={{ label: strings.auth.signIn, onPress }}
         />
       );
@@ -84,12 +84,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   return (
     <Screen
-      header={<ScreenHeader title={texts.title} />}
+      header={<ScreenHeader title={text.title} />}
       footer={
         <>
-          {renderObstacle()}
+          {renderNotice()}
           <Button
-            label={texts.action}
+            label={text.action}
             variant="danger"
             disabled={!isOnline || isExpired}
             isLoading={deletion.isPending}
@@ -99,18 +99,18 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       }
     >
       <Text role="heading" variant="title">
-        {texts.heading}
+        {text.heading}
       </Text>
-      <Text color="textMuted">{texts.message}</Text>
+      <Text color="textMuted">{text.message}</Text>
       <MenuGroup>
-        <MenuRow label={texts.removedData.meals} icon="restaurant" iconColor="danger" />
-        <MenuRow label={texts.removedData.body} icon="body" iconColor="danger" />
-        <MenuRow label={texts.removedData.account} icon="key" iconColor="danger" />
+        <MenuRow label={text.removedData.meals} icon="restaurant" iconColor="danger" />
+        <MenuRow label={text.removedData.body} icon="body" iconColor="danger" />
+        <MenuRow label={text.removedData.account} icon="key" iconColor="danger" />
       </MenuGroup>
       <Banner
         icon="card"
-        title={texts.billingTitle}
-        message={texts.billingMessage}
+        title={text.billingTitle}
+        message={text.billingMessage}
         action={{
           label: strings.settings.subscription.manage,
           onPress: () =>
@@ -118,7 +118,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         }}
       />
       <Button
-        label={texts.exportFirst}
+        label={text.exportFirst}
         variant="secondary"
         icon="share-outline"
         onPress={() => navigation.navigate('Export')}

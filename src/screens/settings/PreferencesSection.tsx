@@ -7,7 +7,12 @@ import { MenuRow } from '../../components/ui/MenuRow';
 import { OptionSheet, type Option } from '../../components/ui/OptionSheet';
 import { showErrorToast } from '../../components/ui/toast';
 import { Toggle } from '../../components/ui/Toggle';
-import { parseClockTime, serializeClockTime, toInstant } from '../../domain/dates';
+import {
+  parseClockTime,
+  serializeClockTime,
+  toClockTime,
+  toInstant,
+} from '../../domain/dates';
 import { UNIT_SYSTEMS, type Appearance, type Preferences } from '../../domain/records';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
@@ -116,10 +121,9 @@ export function PreferencesSection() {
         title={reminder.time}
         mode="time"
         value={toInstant(TIME_PICKER_DATE, reminderTime)}
-        onConfirm={(instant) => {
-          const time = { hour: instant.getHours(), minute: instant.getMinutes() };
-          void saveChanges({ reminderTime: serializeClockTime(time) });
-        }}
+        onConfirm={(instant) =>
+          saveChanges({ reminderTime: serializeClockTime(toClockTime(instant)) })
+        }
         onClose={closeSheet}
       />
     </>

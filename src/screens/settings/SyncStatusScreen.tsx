@@ -35,7 +35,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
   const currentDate = useCurrentDate();
   const status = useSyncSummary();
   const { condition, phase, rejectedRecords } = status;
-  // What holds the pending changes back says more than the fact that they are pending.
+  // For pending changes, an `offline` or `error` phase is the more specific explanation.
   const isBlocked = condition === 'pending' && (phase === 'offline' || phase === 'error');
 
   function formatLastSync(): string {

@@ -4,7 +4,7 @@ import { showErrorToast } from '../../components/ui/toast';
 import { useJournalActions, usePreferences } from '../../store/journalHooks';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** The reminder is on when the account wants it and this device permits it. */
+/** The reminder is on when `reminderEnabled` is set and this device has permission. */
 export function useReminderToggle() {
   const { reminderEnabled } = usePreferences();
   const { savePreferences } = useJournalActions();

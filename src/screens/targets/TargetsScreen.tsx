@@ -11,7 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { showErrorToast, showToast } from '../../components/ui/toast';
-import { MACROS, type Nutrients } from '../../domain/nutrition';
+import { MACROS, NUTRIENTS, type Nutrients } from '../../domain/nutrition';
 import type { AvailableSuggestion } from '../../domain/targetSuggestion';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -27,7 +27,6 @@ import {
   areTargetsEqual,
   createTargetsFormSchema,
   createTargetsFormValues,
-  TARGET_FIELDS,
 } from './targetsForm';
 
 export function TargetsScreen({ navigation }: ScreenProps<'Targets'>) {
@@ -49,10 +48,7 @@ export function TargetsScreen({ navigation }: ScreenProps<'Targets'>) {
   const { skipConfirmation } = useDiscardConfirmation(formState.isDirty);
   const typedValues = useWatch({ control });
   const previewTargets: Partial<Nutrients> = Object.fromEntries(
-    TARGET_FIELDS.map((name) => [
-      name,
-      schema.shape[name].safeParse(typedValues[name]).data,
-    ]),
+    NUTRIENTS.map((name) => [name, schema.shape[name].safeParse(typedValues[name]).data]),
   );
   const isSuggested =
     suggestion.status === 'available' &&
@@ -62,7 +58,7 @@ export function TargetsScreen({ navigation }: ScreenProps<'Targets'>) {
   function applySuggestion() {
     if (suggestion.status !== 'available') return;
     const values = createTargetsFormValues(suggestion.targets, locale.languageTag);
-    for (const name of TARGET_FIELDS) {
+    for (const name of NUTRIENTS) {
       setValue(name, values[name], { shouldDirty: true, shouldValidate: true });
     }
     setAppliedSuggestion(suggestion);

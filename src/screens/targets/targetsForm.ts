@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MACROS, type Macro, type Nutrients } from '../../domain/nutrition';
+import { NUTRIENTS, type Macro, type Nutrients } from '../../domain/nutrition';
 import { LIMITS } from '../../domain/records';
 import {
   createOptionalTypedNumberSchema,
@@ -8,8 +8,6 @@ import {
 } from '../../domain/typedNumbers';
 import { strings } from '../../i18n';
 import type { Formatters } from '../../i18n/formatters';
-
-export const TARGET_FIELDS = ['kcal', ...MACROS] as const;
 
 export type TargetsFormValues = Record<keyof Nutrients, string>;
 
@@ -61,5 +59,5 @@ export function areTargetsEqual(
   left: Partial<Nutrients>,
   right: Partial<Nutrients>,
 ): boolean {
-  return TARGET_FIELDS.every((field) => left[field] === right[field]);
+  return NUTRIENTS.every((field) => left[field] === right[field]);
 }

@@ -13,7 +13,7 @@ import { MenuGroup } from '../../components/ui/MenuGroup';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { showErrorToast, showToast } from '../../components/ui/toast';
-import { toInstant, toLocalDate } from '../../domain/dates';
+import { getEndOfDay, toInstant, toLocalDate } from '../../domain/dates';
 import type { WeightEntry } from '../../domain/records';
 import { createTypedNumberSchema } from '../../domain/typedNumbers';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
@@ -24,8 +24,6 @@ import { strings } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { useJournalActions, usePreferences, useWeights } from '../../store/journalHooks';
 import { createWeightField } from './weightField';
-
-const END_OF_DAY = { hour: 23, minute: 59 };
 
 interface WeightSheetProps {
   /** The entry to edit; absent for a new one. */
@@ -147,7 +145,7 @@ export function WeightSheet({ entry, onClose }: WeightSheetProps) {
         title={strings.common.date}
         mode="date"
         value={toInstant(date)}
-        maximumDate={toInstant(currentDate, END_OF_DAY)}
+        maximumDate={getEndOfDay(currentDate)}
         onConfirm={(instant) => setDate(toLocalDate(instant))}
         onClose={() => setIsPickingDate(false)}
       />

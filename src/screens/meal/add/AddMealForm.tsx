@@ -23,7 +23,7 @@ import { strings } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useDraftActions } from '../../../store/draft';
 import { spacing } from '../../../theme/tokens';
-import { MEAL_TYPE_OPTIONS } from '../pickerOptions';
+import { MEAL_TYPE_OPTIONS } from '../mealTypeOptions';
 import { useExclusiveAction } from '../useExclusiveAction';
 import { AddMealFooter } from './AddMealFooter';
 import { DraftDateChip } from './DraftDateChip';

@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/ui/Chip';
 import { DateTimeSheet } from '../../../components/ui/DateTimeSheet';
-import { toInstant, toLocalDate, type LocalDate } from '../../../domain/dates';
+import {
+  getEndOfDay,
+  toInstant,
+  toLocalDate,
+  type LocalDate,
+} from '../../../domain/dates';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { strings } from '../../../i18n';
-import { getLatestPickerDate } from '../pickerOptions';
 
 interface DraftDateChipProps {
   date: LocalDate;
@@ -34,7 +38,7 @@ export function DraftDateChip({ date, onChange }: DraftDateChipProps) {
         title={strings.meal.add.chooseDay}
         mode="date"
         value={toInstant(date)}
-        maximumDate={getLatestPickerDate(currentDate)}
+        maximumDate={getEndOfDay(currentDate)}
         onConfirm={(value) => onChange(toLocalDate(value))}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -39,7 +39,7 @@ export function FrequentMeals({
     addDays(currentDate, -FREQUENT_MEAL_WINDOW_DAYS),
     currentDate,
   );
-  // Ranking a partly loaded range would reorder the rows under the user's finger.
+  // Ranking a partly loaded range would reorder the rows during a tap.
   const sources = useMemo(
     () => (isLoaded ? findFrequentMeals(meals, favorites, mealType) : []),
     [isLoaded, meals, favorites, mealType],

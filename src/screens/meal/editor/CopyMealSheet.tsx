@@ -3,13 +3,13 @@ import {
   addDays,
   createMealTime,
   getClockTime,
+  getEndOfDay,
   toInstant,
   toLocalDate,
 } from '../../../domain/dates';
 import type { Meal } from '../../../domain/records';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { strings } from '../../../i18n';
-import { getLatestPickerDate } from '../pickerOptions';
 import { useQuickLog } from '../useQuickLog';
 
 interface CopyMealSheetProps {
@@ -35,7 +35,7 @@ export function CopyMealSheet({ isOpen, meal, onClose }: CopyMealSheetProps) {
       title={strings.meal.detail.copy}
       mode="date"
       value={toInstant(initialDate)}
-      maximumDate={getLatestPickerDate(currentDate)}
+      maximumDate={getEndOfDay(currentDate)}
       confirmLabel={strings.meal.detail.copyConfirm}
       onConfirm={copyMeal}
       onClose={onClose}

@@ -5,14 +5,20 @@ import { MEAL_TYPE_ICONS } from '../../../components/nutrition/appearance';
 import { Chip } from '../../../components/ui/Chip';
 import { DateTimeSheet } from '../../../components/ui/DateTimeSheet';
 import { OptionSheet } from '../../../components/ui/OptionSheet';
-import { getClockTime, toInstant, toLocalDate } from '../../../domain/dates';
+import {
+  getClockTime,
+  getEndOfDay,
+  toClockTime,
+  toInstant,
+  toLocalDate,
+} from '../../../domain/dates';
 import { changeMealTime } from '../../../domain/mealCopies';
 import type { Meal } from '../../../domain/records';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { strings } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
-import { getLatestPickerDate, MEAL_TYPE_OPTIONS } from '../pickerOptions';
+import { MEAL_TYPE_OPTIONS } from '../mealTypeOptions';
 
 interface MealTimeChipsProps {
   meal: Meal;
@@ -33,8 +39,7 @@ export function MealTimeChips({ meal, onChange }: MealTimeChipsProps) {
 
   function changeTime(value: Date) {
     if (value.getTime() === pickerValue.getTime()) return;
-    const time = { hour: value.getHours(), minute: value.getMinutes() };
-    onChange(changeMealTime(meal, toLocalDate(value), time));
+    onChange(changeMealTime(meal, toLocalDate(value), toClockTime(value)));
   }
 
   return (
@@ -67,7 +72,7 @@ export function MealTimeChips({ meal, onChange }: MealTimeChipsProps) {
         title={strings.meal.editor.dateAndTime}
         mode="datetime"
         value={pickerValue}
-        maximumDate={getLatestPickerDate(
+        maximumDate={getEndOfDay(
           meal.localDate > currentDate ? meal.localDate : currentDate,
         )}
         onConfirm={changeTime}

@@ -7,7 +7,7 @@ import { FieldError } from '../../../components/ui/FieldError';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { Text } from '../../../components/ui/Text';
 import { getKcalHint } from '../../../domain/kcalHint';
-import { MACROS, type Nutrients } from '../../../domain/nutrition';
+import { NUTRIENTS, type Nutrients } from '../../../domain/nutrition';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { strings } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
@@ -104,7 +104,7 @@ export function AmountFields({ itemForm }: AmountFieldsProps) {
           </View>
         ))}
       </View>
-      {renderErrors(['kcal', ...MACROS])}
+      {renderErrors(NUTRIENTS)}
       {hintKcal !== undefined && (
         <Banner
           message={text.kcalHint(formatKcal(hintKcal))}

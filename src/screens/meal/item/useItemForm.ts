@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { MACROS, type Nutrients } from '../../../domain/nutrition';
+import { NUTRIENTS, type Nutrients } from '../../../domain/nutrition';
 import {
   changeAmounts,
   changeGrams,
@@ -18,7 +18,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../services/ServicesContext';
 import { createItemFormSchema, type ItemFormTexts } from './itemFormSchema';
 
-const AMOUNT_FIELDS = ['portionText', 'grams', 'kcal', ...MACROS] as const;
+const AMOUNT_FIELDS = ['portionText', 'grams', ...NUTRIENTS] as const;
 type AmountField = (typeof AMOUNT_FIELDS)[number];
 
 const EMPTY_AMOUNTS = { portionText: '', kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 };

@@ -1,5 +1,4 @@
 import { MEAL_TYPE_ICONS } from '../../components/nutrition/appearance';
-import { toInstant, type LocalDate } from '../../domain/dates';
 import { MEAL_TYPES } from '../../domain/records';
 import { strings } from '../../i18n';
 
@@ -9,8 +8,3 @@ export const MEAL_TYPE_OPTIONS = MEAL_TYPES.map((value) => ({
   icon: MEAL_TYPE_ICONS[value].icon,
   iconColor: MEAL_TYPE_ICONS[value].color,
 }));
-
-/** The `maximumDate` that lets a picker select any time on `lastDate`. */
-export function getLatestPickerDate(lastDate: LocalDate): Date {
-  return toInstant(lastDate, { hour: 23, minute: 59 });
-}
