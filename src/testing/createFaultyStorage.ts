@@ -47,5 +47,3 @@ export function createFaultyStorage(storage: KeyValueStorage) {
   };
   return { ...faultyStorage, faults, writtenKeys };
 }
-
-export type FaultyStorage = ReturnType<typeof createFaultyStorage>;

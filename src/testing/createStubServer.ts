@@ -51,5 +51,3 @@ export function createStubServer() {
     },
   };
 }
-
-export type StubServer = ReturnType<typeof createStubServer>;

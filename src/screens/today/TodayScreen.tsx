@@ -17,7 +17,7 @@ import { useAppNavigation, type TabProps } from '../../navigation/routes';
 import { useMealsInRange } from '../../store/journalHooks';
 import { useSession } from '../../store/sessionHooks';
 import { DayMeals } from './DayMeals';
-import { DaySummary } from './DaySummary';
+import { DayTotalsCard } from './DayTotalsCard';
 import { WeekStrip } from './WeekStrip';
 
 export function TodayScreen({ route, navigation: tabNavigation }: TabProps<'Today'>) {
@@ -79,7 +79,7 @@ export function TodayScreen({ route, navigation: tabNavigation }: TabProps<'Toda
         currentDate={currentDate}
         onSelectDate={selectDate}
       />
-      <DaySummary totals={sumMealNutrients(meals)} />
+      <DayTotalsCard totals={sumMealNutrients(meals)} />
       <DayMeals meals={meals} />
       {meals.length === 0 && !isLoaded && (
         <MenuGroup>

@@ -16,7 +16,7 @@ const NARROW_WINDOW_WIDTH = 375;
 const NARROW_RING_SIZE = 98;
 const MIN_BAR_WIDTH = 118;
 
-export function DaySummary({ totals }: { totals: Nutrients }) {
+export function DayTotalsCard({ totals }: { totals: Nutrients }) {
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { formatNumber, formatKcal } = useFormatters();
