@@ -10,7 +10,6 @@ import (
 	"strconv"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/peterldowns/pgtestdb"
@@ -38,15 +37,6 @@ func New(t testing.TB) *pgxpool.Pool {
 func NewEmptyURL(t testing.TB) string {
 	t.Helper()
 	return createDatabase(t, pgtestdb.NoopMigrator{})
-}
-
-// CreateUser inserts a free account that has no credentials, and returns its ID.
-func CreateUser(t testing.TB, pool *pgxpool.Pool) uuid.UUID {
-	t.Helper()
-	var userID uuid.UUID
-	err := pool.QueryRow(t.Context(), "insert into users (birth_year) values (1990) returning id").Scan(&userID)
-	require.NoError(t, err)
-	return userID
 }
 
 // CountRows returns the number of rows in table.
