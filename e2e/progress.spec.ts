@@ -126,6 +126,18 @@ test('a calorie bar opens its day on the second tap', async ({ page }) => {
   await expect(page.getByRole('radio', { name: date, checked: true })).toBeVisible();
 });
 
+test('Today opened from Trends still moves on at midnight', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-05T23:00:00Z' });
+  const meals = [buildMeal({ localDate: '2027-01-05' })];
+  await openApp(page, await createTestUser({ meals }));
+  await openTab(page, 'Trends');
+  await getButton(page, 'Open day').click();
+
+  await page.clock.fastForward('02:00:00');
+
+  await expect(page.getByText('Wednesday, January 6')).toBeVisible();
+});
+
 test('a bar at the target is centered on its day and ends at the target line', async ({
   page,
 }) => {

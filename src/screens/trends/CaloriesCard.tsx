@@ -10,10 +10,10 @@ import { NumberText, Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import type { LocalDate } from '../../domain/dates';
 import type { IntakeSummary } from '../../domain/intakeSummary';
+import { useDayNavigation } from '../../hooks/useDayNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 import { strings } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
 import { useTargets } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 
@@ -32,7 +32,7 @@ export const CaloriesCard = memo(function CaloriesCard({
   previousAverageKcal,
   currentDate,
 }: CaloriesCardProps) {
-  const navigation = useAppNavigation();
+  const openDay = useDayNavigation(currentDate);
   const { formatDate, formatKcal, formatNumber } = useFormatters();
   const targetKcal = useTargets().kcal;
   const [pressedDate, setPressedDate] = useState<LocalDate>();
@@ -40,8 +40,6 @@ export const CaloriesCard = memo(function CaloriesCard({
     week.days.find((day) => day.date === pressedDate) ??
     week.days.filter((day) => day.totals).at(-1);
 
-  const openDay = (date: LocalDate) =>
-    navigation.navigate('Tabs', { screen: 'Today', params: { date } });
   // The first press shows the day's figure, and a second one opens the day.
   const handleBarPress = useSelectionHandler((date: LocalDate) =>
     date === pressedDate ? openDay(date) : setPressedDate(date),
