@@ -73,6 +73,14 @@ test('onboarding shows once per account, not once per phone', async ({
   await expect(secondPage.getByText('Nothing logged yet')).toBeVisible();
 });
 
+test('a double tap on Continue advances onboarding by one step', async ({ page }) => {
+  await openApp(page, await createTestUser({ isOnboarded: false }));
+
+  await getButton(page, 'Continue').dblclick({ delay: 30 });
+
+  await expect(page.getByRole('progressbar', { name: 'Step 2 of 5' })).toBeVisible();
+});
+
 test('turning on pregnancy clears suggested targets and says so', async ({ page }) => {
   const user = await createTestUser({
     profiles: [COMPLETE_PROFILE],

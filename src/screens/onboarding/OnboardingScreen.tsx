@@ -4,6 +4,7 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
+import { TouchBlocker } from '../../components/ui/TouchBlocker';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
@@ -49,7 +50,7 @@ export function OnboardingScreen() {
   useAnnouncement(title);
 
   return (
-    // The key resets the scroll position for each step.
+    // The key resets the scroll position and the TouchBlocker for each step.
     <Screen
       key={step}
       header={
@@ -62,7 +63,12 @@ export function OnboardingScreen() {
           onSkip={isQuestion ? skipQuestions : undefined}
         />
       }
-      footer={<StepActions onboarding={onboarding} />}
+      footer={
+        <>
+          <StepActions onboarding={onboarding} />
+          <TouchBlocker />
+        </>
+      }
     >
       <View style={styles.titles}>
         <Text role="heading" variant="title">

@@ -41,7 +41,7 @@ export function useOnboarding() {
     defaultValues: initialValues,
   });
 
-  // Setting the whole history makes a double tap advance one step.
+  // Setting the whole history makes two calls within one render advance one step.
   const openStep = (nextStep: Step) => setHistory([...history, nextStep]);
 
   /** Returns the form's values with each invalid measurement back at its initial text. */
