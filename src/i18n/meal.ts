@@ -29,6 +29,7 @@ export const mealStrings = {
     logMeal: (title: string, kcal: string) => `Log ${title}, ${kcal}`,
     clear: 'Clear',
     unsavedMeal: 'Not saved yet',
+    unsavedMealOn: (day: string) => `${day}, not saved`,
     continueMeal: (title: string) => `Continue with ${title}`,
     draftErrorTitle: 'Couldn’t open your draft',
     draftErrorMessage: 'Nothing has been lost. Please try again.',

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { toLocalDate } from '../../domain/dates';
+import { addDays, toLocalDate } from '../../domain/dates';
 import { getDefaultMealType } from '../../domain/mealDefaults';
 import { fillField, listStoredMeals, pressButton } from '../../testing/mealScreens';
 import { buildMeal, buildMealItem } from '../../testing/recordBuilders';
@@ -64,6 +64,19 @@ describe('Add meal', () => {
     await pressButton('Estimate');
 
     expect(await screen.findByText('Mealjot Pro')).toBeOnTheScreen();
+  });
+
+  it('names the day of an unsaved meal from another day', async () => {
+    const date = addDays(toLocalDate(new Date()), -1);
+    await renderApp({ route: { ...route, params: { date } } });
+    await pressButton('Log manually');
+    await fillField('Name', 'Soup');
+    await fillField('kcal', '210');
+    await pressButton('Done');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('210 kcal · Yesterday, not saved')).toBeOnTheScreen();
   });
 
   it('removes a one-tap meal on Undo', async () => {

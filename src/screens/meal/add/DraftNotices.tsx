@@ -1,6 +1,8 @@
 import { Banner } from '../../../components/ui/Banner';
 import { MenuGroup } from '../../../components/ui/MenuGroup';
 import { getUnsavedMeal, type MealDraft } from '../../../domain/mealDraft';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { strings } from '../../../i18n';
 import { getErrorText } from '../../../i18n/errors';
 import { formatMealTitle } from '../../../i18n/mealTitle';
@@ -20,6 +22,8 @@ export function DraftNotices({
   onContinueReview,
 }: DraftNoticesProps) {
   const isOnline = useIsOnline();
+  const currentDate = useCurrentDate();
+  const { formatRelativeDate } = useFormatters();
   const unsavedMeal = getUnsavedMeal(draft);
   const { add, estimate } = strings.meal;
   return (
@@ -45,7 +49,13 @@ export function DraftNotices({
           <MealShortcutRow
             title={formatMealTitle(unsavedMeal.items)}
             items={unsavedMeal.items}
-            detail={add.unsavedMeal}
+            detail={
+              unsavedMeal.localDate === currentDate
+                ? add.unsavedMeal
+                : add.unsavedMealOn(
+                    formatRelativeDate(unsavedMeal.localDate, currentDate),
+                  )
+            }
             icon="create-outline"
             iconColor="warning"
             actionIcon="arrow-forward"
