@@ -1,9 +1,9 @@
 import { common } from './common';
 import { ESTIMATE_FAILED_TEXT } from './errors';
 
-/** Lowers "Yesterday"; a date keeps the case of its locale. */
+/** Lowers "Today" and "Yesterday"; a date keeps the case of its locale. */
 const formatMidSentenceDay = (day: string) =>
-  day === common.yesterday ? day.toLowerCase() : day;
+  [common.today, common.yesterday].includes(day) ? day.toLowerCase() : day;
 
 export const mealStrings = {
   mealType: 'Meal type',
@@ -119,6 +119,7 @@ export const mealStrings = {
     deleteTitle: 'Delete this meal?',
     deleteMessage: 'It will be removed from your journal on all your phones.',
     deleted: 'Meal deleted',
+    movedTo: (day: string) => `Moved to ${formatMidSentenceDay(day)}`,
     rejectedTitle: 'This meal couldn’t sync.',
     missingTitle: 'This meal is gone',
     missingMessage: 'It was deleted, perhaps on another phone.',

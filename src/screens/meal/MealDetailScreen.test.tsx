@@ -91,6 +91,17 @@ describe('Meal detail', () => {
     expect(listStoredMeals(stores)).toMatchObject([{ ...expected, mealType: 'snack' }]);
   });
 
+  it('names the day that a meal was moved to', async () => {
+    await renderMeal(buildMeal({ localDate: '2025-12-10' }));
+    await pressButton(/^Date and time/);
+    fireEvent(screen.getByLabelText('Date'), 'change', new Date(2025, 11, 3, 8));
+    await pressButton('Done');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Moved to Wed, Dec 3, 2025')).toBeOnTheScreen();
+  });
+
   it('copies the meal to the chosen day', async () => {
     const { stores } = await renderMeal(buildMeal({ localDate: '2026-12-10' }));
     await pressButton('Copy to another day');

@@ -11,7 +11,9 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { hideToast, showErrorToast, showToast } from '../../components/ui/toast';
 import { areMealsEqual } from '../../domain/mealCopies';
 import type { Meal } from '../../domain/records';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { formatRejection } from '../../i18n/formatRejection';
 import { formatMealTitle } from '../../i18n/mealTitle';
@@ -32,6 +34,8 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
   const { saveMeal, deleteMeal } = useJournalActions();
   const { haptics } = useServices();
   const { runAction, isRunning } = useExclusiveAction();
+  const { formatRelativeDate } = useFormatters();
+  const currentDate = useCurrentDate();
   const logMeal = useQuickLog();
   const [isCopying, setIsCopying] = useState(false);
   // Unsaved edits survive a change or a deletion that arrives from another device.
@@ -75,6 +79,11 @@ export function MealDetailScreen({ navigation, route }: ScreenProps<'MealDetail'
     // An item's Undo no longer applies.
     hideToast();
     closeScreen();
+    if (storedMeal && storedMeal.localDate !== meal.localDate) {
+      showToast({
+        message: text.movedTo(formatRelativeDate(meal.localDate, currentDate)),
+      });
+    }
   };
 
   const confirmDeletion = async () => {
