@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -76,10 +76,13 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) =>
+    state.isVisible ? state.height : 0,
+  );
   const styles = useStyles();
   return (
     // The library avoids the keyboard on iOS only; an edge-to-edge Android window does not resize.
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.host}>
+    <View style={[styles.host, { bottom: Math.max(0, keyboardHeight - insets.bottom) }]}>
       <Toast
         config={toastConfig}
         type="message"
@@ -87,12 +90,12 @@ export function ToastHost() {
         avoidKeyboard={false}
         bottomOffset={insets.bottom + BOTTOM_OFFSET}
       />
-    </KeyboardStickyView>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, colorScheme, shadows }) => ({
-  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     minHeight: 52,
