@@ -10,10 +10,10 @@ import { NumberText, Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import type { LocalDate } from '../../domain/dates';
 import type { IntakeSummary } from '../../domain/intakeSummary';
-import { useDayNavigation } from '../../hooks/useDayNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 import { strings } from '../../i18n';
+import { useDayNavigation } from '../../navigation/useDayNavigation';
 import { useTargets } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 

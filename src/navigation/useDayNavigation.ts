@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import type { LocalDate } from '../domain/dates';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from './routes';
 
 /** Returns a function that shows `date` on the Today tab. */
 export function useDayNavigation(currentDate: LocalDate) {
