@@ -53,5 +53,3 @@ export function createFakeServices(initialSettings: Partial<StandInSettings> = {
 
   return { ...services, settings };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

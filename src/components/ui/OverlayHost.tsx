@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmationSheet } from './confirmation';
-import { useHasOpenSheet } from './sheetStack';
+import { useHasOpenSheet, useSheetCloseCount } from './sheetStack';
 import { ToastHost } from './toast';
+import { TouchBlocker } from './TouchBlocker';
 
 /** Stacks the screens, the open sheets and the toast, in that order. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const hasOpenSheet = useHasOpenSheet();
+  const sheetCloseCount = useSheetCloseCount();
   return (
     <View style={styles.fill}>
       <PortalProvider>
@@ -17,6 +19,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         </View>
         <ConfirmationSheet />
       </PortalProvider>
+      {sheetCloseCount > 0 && <TouchBlocker key={sheetCloseCount} />}
       <ToastHost />
     </View>
   );

@@ -3,7 +3,7 @@ import SystemPicker, {
 } from '@react-native-community/datetimepicker';
 import { Platform, Pressable, Text } from 'react-native';
 
-import { toLocalDate } from '../../domain/dates';
+import { toClockTime, toLocalDate } from '../../domain/dates';
 import { createFormatters } from '../../i18n/formatters';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
@@ -37,7 +37,7 @@ function AndroidPicker({ label, onChange, ...pickerProps }: DateTimePickerProps)
   const valueText =
     mode === 'date'
       ? formatDate(toLocalDate(value), 'mediumWithYear')
-      : formatTime({ hour: value.getHours(), minute: value.getMinutes() });
+      : formatTime(toClockTime(value));
 
   const openDialog = () =>
     DateTimePickerAndroid.open({
