@@ -3,7 +3,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 
 import { useTheme } from '../../theme/theme';
 import { typography, type TextVariant } from '../../theme/typography';
-import { MAX_FONT_SCALE } from './Text';
+import { MAX_FONT_SCALE } from './FixedArea';
 
 export interface InputProps extends TextInputProps {
   /** The accessible name. */

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
@@ -9,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WrappingRow } from './WrappingRow';
 
 export interface OptionCardProps {
   label: string;
@@ -50,19 +49,14 @@ export function OptionCard({
       style={[cardStyles.plain, styles.card, isSelected && styles.selected]}
     >
       {icon ? <IconTile icon={icon} color={iconColor} size={44} /> : radioMark}
-      <View style={styles.texts}>
+      <WrappingRow trailing={!!value && <Text variant="field">{value}</Text>}>
         <Text variant="field">{label}</Text>
         {!!description && (
           <Text variant="caption" color="textMuted">
             {description}
           </Text>
         )}
-      </View>
-      {!!value && (
-        <Text variant="field" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      </WrappingRow>
       {icon && radioMark}
     </Touchable>
   );
@@ -76,6 +70,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.block,
   },
   selected: { borderColor: colors.primary },
-  texts: { flex: 1 },
-  value: { maxWidth: '55%' },
 }));

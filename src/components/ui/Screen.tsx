@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { FixedArea } from './FixedArea';
 import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
@@ -48,8 +49,7 @@ export function Screen({
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
       >
-        <View style={{ height: insets.top }} />
-        {header}
+        <FixedArea style={{ paddingTop: insets.top }}>{header}</FixedArea>
         {isScrollable ? (
           <FormScrollView
             style={styles.fill}
@@ -60,7 +60,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && <FixedArea style={styles.footer}>{footer}</FixedArea>}
         <View style={{ height: bottomInset }} />
       </KeyboardAvoidingView>
     </View>

@@ -54,6 +54,9 @@ interface TabHeaderProps {
   action?: ReactNode;
 }
 
+/** Beyond this, "Yesterday" breaks in the middle beside two buttons on a narrow phone. */
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 /** The large header of a tab. */
 export function TabHeader({ title, overline, action }: TabHeaderProps) {
   return (
@@ -64,7 +67,7 @@ export function TabHeader({ title, overline, action }: TabHeaderProps) {
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Text>
       </View>

@@ -18,6 +18,7 @@ import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { strings } from '../../i18n';
 import { createStyles } from '../../theme/createStyles';
 import { durationsMs, radii, spacing } from '../../theme/tokens';
+import { FixedArea } from './FixedArea';
 import { FormScrollView } from './FormScrollView';
 import { useIsSheetCovered } from './sheetStack';
 import { Text } from './Text';
@@ -96,7 +97,7 @@ export function SheetPanel({
             <GestureDetector gesture={dragGesture}>
               <View style={styles.header} collapsable={false}>
                 <View style={styles.handle} />
-                <View style={styles.titleRow}>
+                <FixedArea style={styles.titleRow}>
                   <View style={styles.fill}>
                     <Text
                       ref={titleRef}
@@ -117,7 +118,7 @@ export function SheetPanel({
                     )}
                   </View>
                   {action}
-                </View>
+                </FixedArea>
               </View>
             </GestureDetector>
             <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>

@@ -1,10 +1,11 @@
-import type { Ref } from 'react';
+import { useContext, type Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { typography, type TextVariant } from '../../theme/typography';
+import { MaxFontScaleContext } from './FixedArea';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,7 +14,6 @@ export interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
 }
 
-export const MAX_FONT_SCALE = 2;
 const MAX_LARGE_FONT_SCALE = 1.3;
 const LARGE_FONT_SIZE = 28;
 
@@ -26,10 +26,11 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : maxFontScale}
       style={[
         styles[variant],
         { color: colors[color] },

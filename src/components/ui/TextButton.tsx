@@ -36,7 +36,11 @@ export function TextButton({
       style={[styles.button, isCompact && styles.compact, style]}
     >
       {icon && <Icon name={icon} color={color} size={isCompact ? 16 : 20} />}
-      <Text variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={color}>
+      <Text
+        variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} color={color} size={14} />}
@@ -53,5 +57,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  label: { flexShrink: 1 },
   compact: { marginVertical: -13, gap: spacing.xs },
 });

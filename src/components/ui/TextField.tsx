@@ -37,6 +37,7 @@ export function TextField({
           variant="small"
           color="textMuted"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
           aria-hidden
           style={styles.label}
           onLayout={(event) => setLabelHeight(event.nativeEvent.layout.height)}
@@ -65,6 +66,8 @@ export function TextField({
 }
 
 const DEFAULT_LABEL_HEIGHT = 16;
+/** Beyond this, the label of a half-width field loses its unit. */
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: spacing.sm },

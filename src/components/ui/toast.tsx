@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorText } from '../../i18n/errors';
 import { createStyles } from '../../theme/createStyles';
 import { radii, spacing } from '../../theme/tokens';
+import { FixedArea } from './FixedArea';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -46,13 +47,13 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent) {
   const styles = useStyles();
   useAnnouncement(message);
   return (
-    <View role="status" style={styles.toast}>
+    <FixedArea role="status" style={styles.toast}>
       <Icon
         name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
         color={tone === 'success' ? 'primary' : 'danger'}
         size={22}
       />
-      <Text variant="bodyStrong" numberOfLines={4} style={styles.message}>
+      <Text variant="bodyStrong" numberOfLines={6} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -64,7 +65,7 @@ function ToastMessage({ message, tone = 'success', action }: ToastContent) {
           }}
         />
       )}
-    </View>
+    </FixedArea>
   );
 }
 
