@@ -46,37 +46,37 @@ func startPush(t *testing.T, server *apitest.Server, client *apitest.Client, mea
 	return finished
 }
 
-func TestPullDuringAHeldPushSkipsNoRecord(t *testing.T) {
+func TestPullDuringABlockedPushSkipsNoRecord(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	client, meal := server.SignUp(), apitest.BuildMeal()
 	client.PushMeals(meal)
 	cursor := client.Pull("").Cursor
-	heldEdit, laterMeal := editMeal(meal, "held", time.Second), apitest.BuildMeal()
+	blockedEdit, laterMeal := editMeal(meal, "blocked", time.Second), apitest.BuildMeal()
 
 	unlock := lockMeals(t, server)
-	heldPush := startPush(t, server, client, heldEdit, 1)
+	blockedPush := startPush(t, server, client, blockedEdit, 1)
 	laterPush := startPush(t, server, client, laterMeal, 2)
 	during := client.Pull(cursor)
 	unlock()
-	<-heldPush
+	<-blockedPush
 	<-laterPush
 	after := client.Pull(during.Cursor)
 
-	assert.Equal(t, []object{heldEdit, laterMeal}, append(during.Meals, after.Meals...))
+	assert.Equal(t, []object{blockedEdit, laterMeal}, append(during.Meals, after.Meals...))
 }
 
-func TestHeldPushDoesNotBlockAnotherAccount(t *testing.T) {
+func TestBlockedPushDoesNotBlockAnotherAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	client, other, meal := server.SignUp(), server.SignUp(), apitest.BuildMeal()
 	client.PushMeals(meal)
 	unlock := lockMeals(t, server)
-	heldPush := startPush(t, server, client, editMeal(meal, "held", time.Second), 1)
+	blockedPush := startPush(t, server, client, editMeal(meal, "blocked", time.Second), 1)
 
 	results := other.PushMeals(apitest.BuildMeal())
 	unlock()
-	<-heldPush
+	<-blockedPush
 
 	assert.Equal(t, accepted, results[0].Status)
 }

@@ -102,7 +102,7 @@ func (s *Service) parseRecords(request openapi.PushRequest, results []openapi.Pu
 	return groups
 }
 
-// resolveConflicts answers the candidates that were not written. One that equals the stored
+// resolveConflicts sets the results of the candidates that were not written. One that equals the stored
 // record is a retry, and so is accepted.
 func (s *Service) resolveConflicts(ctx context.Context, session account.Session, groups []candidateGroup) error {
 	if len(groups) == 0 {

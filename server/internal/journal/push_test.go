@@ -140,7 +140,7 @@ func TestDeletionLeavesOnlyATombstone(t *testing.T) {
 	assert.Equal(t, []object{expected}, client.Pull("").Meals)
 }
 
-func TestRecordFromAFastClockIsRejectedWithTheServerTime(t *testing.T) {
+func TestFutureUpdatedAtIsRejectedWithTheServerTime(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).SignUp()
 	withinLimit := editMeal(apitest.BuildMeal(), "", 5*time.Minute)

@@ -23,7 +23,7 @@ const (
 // Serve authenticates conn by its first message, then announces changes until either side ends it.
 func (h *Hub) Serve(conn *websocket.Conn) {
 	closeCode := h.runConnection(conn)
-	// The peer may already be gone, so neither error matters.
+	// The peer may have disconnected, so both errors are ignored.
 	_ = conn.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(writeTimeout))
 	_ = conn.Close()
 }
@@ -41,7 +41,7 @@ func (h *Hub) runConnection(conn *websocket.Conn) int {
 	if err != nil {
 		return CloseUnauthorized
 	}
-	// Subscribing before the check leaves no gap in which a revocation could be missed.
+	// Subscribing before the check ensures that a concurrent revocation is received.
 	subscriber := h.subscribe(session)
 	defer h.unsubscribe(subscriber)
 	ctx, cancel := context.WithTimeout(h.ctx, authenticationTimeout)

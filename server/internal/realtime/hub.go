@@ -26,7 +26,7 @@ type Hub struct {
 
 	mutex       sync.Mutex
 	subscribers map[uuid.UUID]map[*subscriber]struct{}
-	// changedUsers awaits publication; hasChangedUsers wakes the publisher.
+	// changedUsers awaits publication; hasChangedUsers signals the publisher.
 	changedUsers    map[uuid.UUID]struct{}
 	hasChangedUsers chan struct{}
 }
@@ -112,7 +112,7 @@ func (h *Hub) disconnectAll(closeCode int) {
 	}
 }
 
-// trySend drops value if one is already waiting, so that a slow receiver blocks nobody.
+// trySend drops value if the channel is full, so that a slow receiver does not block the sender.
 func trySend[T any](channel chan<- T, value T) {
 	select {
 	case channel <- value:

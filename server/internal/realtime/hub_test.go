@@ -62,7 +62,7 @@ func TestSocketWithoutAnActiveSessionIsClosed(t *testing.T) {
 	}
 }
 
-func TestLostListenerMakesClientsReconnectToANewOne(t *testing.T) {
+func TestClientsReconnectAfterTheListenerDisconnects(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	client := server.SignUp()
@@ -78,7 +78,7 @@ func TestLostListenerMakesClientsReconnectToANewOne(t *testing.T) {
 	assert.Equal(t, "changes", secondSocket.ReadEvent())
 }
 
-func TestShutdownAsksClientsToReconnect(t *testing.T) {
+func TestShutdownClosesSocketsWithServiceRestart(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	socket := server.Subscribe(server.SignUp().Token)

@@ -41,7 +41,7 @@ func (h *Hub) runListener(conn *pgx.Conn) {
 		h.logger.Warn("notification listener disconnected", "error", err)
 		conn = h.reconnectListener()
 		// PostgreSQL does not replay notifications. A client that reconnects is authenticated
-		// again and pulls, which covers whatever was missed.
+		// again and pulls, which recovers the missed changes.
 		h.disconnectAll(websocket.CloseServiceRestart)
 	}
 }
