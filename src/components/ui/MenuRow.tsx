@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -32,9 +33,10 @@ export function MenuRow({
     <Icon name="chevron-forward" color="textMuted" size={16} />
   ),
 }: MenuRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <IconTile icon={icon} color={isDestructive ? 'danger' : iconColor} size={36} />
       )}
       <View style={styles.body}>

@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 import type { ColorName } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
@@ -33,6 +34,7 @@ export function OptionCard({
   const cardStyles = useCardStyles();
   const styles = useStyles();
   const handlePress = useSelectionHandler(() => onPress());
+  const isLargeText = useIsLargeText();
   const radioMark = (
     <Icon
       name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -48,7 +50,8 @@ export function OptionCard({
       onPress={handlePress}
       style={[cardStyles.plain, styles.card, isSelected && styles.selected]}
     >
-      {icon ? <IconTile icon={icon} color={iconColor} size={44} /> : radioMark}
+      {!icon && radioMark}
+      {icon && !isLargeText && <IconTile icon={icon} color={iconColor} size={44} />}
       <WrappingRow trailing={!!value && <Text variant="field">{value}</Text>}>
         <Text variant="field">{label}</Text>
         {!!description && (
