@@ -172,6 +172,19 @@ test('a double tap on Save stores one meal', async ({ page }) => {
   await expect(getButton(page, /^Egg and toast, 222 kcal/)).toHaveCount(1);
 });
 
+test('a double tap on an item’s Done does not press the button below', async ({
+  page,
+}) => {
+  await openApp(page, await createTestUser());
+  await estimateMeal(page);
+  await getButton(page, /^Edit Egg,/).click();
+
+  await getButton(page, 'Done').dblclick({ delay: 30 });
+  await changeItemKcal(page, 'Egg', '200');
+
+  await expect(getTotal(page, 279)).toBeVisible();
+});
+
 test('editing a meal logged from a favorite leaves the favorite', async ({ page }) => {
   await openApp(page, await createTestUser({ favorites: [buildFavorite()] }));
   await getButton(page, 'Add meal').click();
