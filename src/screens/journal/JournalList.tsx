@@ -7,11 +7,11 @@ import { MealRow, MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { CardSlice } from '../../components/ui/CardSlice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TAB_CONTENT_INSET } from '../../components/ui/Screen';
-import type { LocalDate } from '../../domain/dates';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import type { FavoriteNames } from '../../hooks/useFavoriteNames';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useDayNavigation } from '../../navigation/useDayNavigation';
 import { useTargets, type MealMonth } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 import { DayHeader } from './DayHeader';
@@ -48,14 +48,7 @@ export const JournalList = memo(function JournalList({
     listRef.current?.scrollToTop({ animated: false });
   }, [filter]);
 
-  const openDay = useCallback(
-    (date: LocalDate) =>
-      navigation.navigate('Tabs', {
-        screen: 'Today',
-        params: { date: date === currentDate ? undefined : date },
-      }),
-    [navigation, currentDate],
-  );
+  const openDay = useDayNavigation();
   const openMeal = useCallback(
     (mealId: string) => navigation.navigate('MealDetail', { mealId }),
     [navigation],

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { MenuGroup } from '../../components/ui/MenuGroup';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
-import { toInstant, toLocalDate, type LocalDate } from '../../domain/dates';
+import { getEndOfDay, toInstant, toLocalDate, type LocalDate } from '../../domain/dates';
 import { sumMealNutrients } from '../../domain/nutrition';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -104,7 +104,7 @@ export function TodayScreen({ route, navigation: tabNavigation }: TabProps<'Toda
         title={strings.today.pickDay}
         mode="date"
         value={toInstant(date)}
-        maximumDate={toInstant(currentDate, { hour: 23, minute: 59 })}
+        maximumDate={getEndOfDay(currentDate)}
         confirmLabel={strings.today.showDay}
         onConfirm={(instant) => selectDate(toLocalDate(instant))}
         onClose={() => setIsPickerOpen(false)}
