@@ -10,6 +10,7 @@ import { strings } from '../i18n';
 import { createStyles } from '../theme/createStyles';
 import { radii, sizes } from '../theme/tokens';
 import type { TabParams } from './routes';
+import { useSelectedDayStore } from './selectedDay';
 
 type TabName = keyof TabParams;
 
@@ -35,8 +36,9 @@ const TabButton = memo(function TabButton({
 }: TabButtonProps) {
   const styles = useStyles();
   const color = isActive ? 'primary' : 'textMuted';
-  // Pressing Today drops its `date` parameter, which returns it to the current day.
+  const selectedDayStore = useSelectedDayStore();
   const selectTab = useSelectionHandler(() => {
+    if (name === 'Today') selectedDayStore.setState({ date: undefined });
     navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name);
   });
@@ -62,13 +64,14 @@ const TabButton = memo(function TabButton({
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const selectedDayStore = useSelectedDayStore();
   const activeRoute = state.routes[state.index];
 
   // The meal is added to the day that Today shows, if Today is the active tab.
   const openAddMeal = useSelectionHandler(() =>
     navigation.navigate(
       'AddMeal',
-      activeRoute?.name === 'Today' ? activeRoute.params : undefined,
+      activeRoute?.name === 'Today' ? selectedDayStore.getState() : undefined,
     ),
   );
 

@@ -1,4 +1,3 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -10,8 +9,7 @@ import type { Recording } from '../domain/recording';
 import type { MealType } from '../domain/records';
 
 export type TabParams = {
-  /** Without `date`, the screen follows the current day. */
-  Today: { date?: LocalDate } | undefined;
+  Today: undefined;
   Journal: undefined;
   Trends: undefined;
   Settings: undefined;
@@ -42,11 +40,6 @@ export type StackParams = {
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams,
-  Name
->;
-
-export type TabProps<Name extends keyof TabParams> = BottomTabScreenProps<
-  TabParams,
   Name
 >;
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sumNutrients } from '../../domain/nutrition';
 import type { Meal, Stored } from '../../domain/records';
@@ -22,6 +22,8 @@ interface MealRowProps {
   onPress: (mealId: string) => void;
 }
 
+const LARGE_FONT_SCALE = 1.3;
+
 const SYNC_MARKS = {
   pending: {
     icon: 'cloud-upload-outline',
@@ -42,6 +44,7 @@ export const MealRow = memo(function MealRow({
   onPress,
 }: MealRowProps) {
   const { formatNumber, formatKcal, formatMealTime } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const title = formatMealTitle(meal.items, favoriteName);
   const totals = sumNutrients(meal.items);
   const time = formatMealTime(meal);
@@ -63,7 +66,11 @@ export const MealRow = memo(function MealRow({
       <View style={styles.body}>
         <View style={styles.line}>
           <View style={styles.title}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.shrink}>
+            <Text
+              variant="bodyStrong"
+              numberOfLines={fontScale > LARGE_FONT_SCALE ? 3 : 1}
+              style={styles.shrink}
+            >
               {title}
             </Text>
             {syncMark && <Icon name={syncMark.icon} color={syncMark.color} size={15} />}

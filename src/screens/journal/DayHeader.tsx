@@ -48,6 +48,12 @@ export const DayHeader = memo(function DayHeader({
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.lg, paddingBottom: 10, paddingHorizontal: 2 },
-  line: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  line: {
+    minHeight: 26,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import type { FavoriteNames } from '../../hooks/useFavoriteNames';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useDayNavigation } from '../../navigation/useDayNavigation';
+import { useDayNavigation } from '../../navigation/selectedDay';
 import { useTargets, type MealMonth } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 import { DayHeader } from './DayHeader';

@@ -1,6 +1,13 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ComponentProps,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
@@ -14,6 +21,8 @@ import { JournalList } from './JournalList';
 import type { JournalFilter } from './journalRows';
 import { MealTypeFilter } from './MealTypeFilter';
 
+type ListProps = Omit<ComponentProps<typeof JournalList>, 'onClearFilter'>;
+
 const NO_FILTER: JournalFilter = { query: '' };
 
 export function JournalScreen() {
@@ -21,13 +30,14 @@ export function JournalScreen() {
   const [filter, setFilter] = useState(NO_FILTER);
   const { months, isLoaded } = useAllMeals();
   const favoriteNames = useFavoriteNames();
-  // The list follows in a render of lower priority, so neither typing nor a save on another
-  // screen waits for it.
-  const listProps = useDeferredValue(
+  // The list follows in a render of lower priority, so that opening the tab, typing and a
+  // save on another screen do not wait for it.
+  const listProps = useDeferredValue<ListProps | null>(
     useMemo(
       () => ({ months, isLoaded, favoriteNames, filter }),
       [months, isLoaded, favoriteNames, filter],
     ),
+    null,
   );
   const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
 
@@ -47,7 +57,7 @@ export function JournalScreen() {
         />
       }
     >
-      <View style={styles.search}>
+      <View style={styles.inset}>
         <SearchField
           label={strings.journal.search}
           value={filter.query}
@@ -58,11 +68,17 @@ export function JournalScreen() {
         value={filter.mealType}
         onChange={(mealType) => setFilter({ ...filter, mealType })}
       />
-      <JournalList {...listProps} onClearFilter={clearFilter} />
+      {listProps ? (
+        <JournalList {...listProps} onClearFilter={clearFilter} />
+      ) : (
+        <View style={styles.inset}>
+          <MealRowSkeleton />
+        </View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+  inset: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
 });

@@ -40,7 +40,11 @@ export function CalorieRing({ totals, targetKcal, size }: CalorieRingProps) {
       >
         {figure}
       </NumberText>
-      <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="small"
+        color="textMuted"
+        maxFontSizeMultiplier={scale < 1 ? 1.1 : 1.3}
+      >
         {caption}
       </Text>
     </>

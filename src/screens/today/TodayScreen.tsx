@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { Banner } from '../../components/ui/Banner';
@@ -8,34 +8,30 @@ import { IconButton } from '../../components/ui/IconButton';
 import { MenuGroup } from '../../components/ui/MenuGroup';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
-import { getEndOfDay, toInstant, toLocalDate, type LocalDate } from '../../domain/dates';
+import { getEndOfDay, toInstant, toLocalDate } from '../../domain/dates';
 import { sumMealNutrients } from '../../domain/nutrition';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
-import { useAppNavigation, type TabProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
+import { useDaySelection, useSelectedDate } from '../../navigation/selectedDay';
 import { useMealsInRange } from '../../store/journalHooks';
 import { useSession } from '../../store/sessionHooks';
 import { DayMeals } from './DayMeals';
 import { DayTotalsCard } from './DayTotalsCard';
 import { WeekStrip } from './WeekStrip';
 
-export function TodayScreen({ route, navigation: tabNavigation }: TabProps<'Today'>) {
+export function TodayScreen() {
   const navigation = useAppNavigation();
   const { formatDate, formatRelativeDate } = useFormatters();
   const { status } = useSession();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const currentDate = useCurrentDate();
-  const date = route.params?.date ?? currentDate;
+  const selectedDate = useSelectedDate();
+  const selectDate = useDaySelection();
+  const date = selectedDate ?? currentDate;
   const { meals, isLoaded } = useMealsInRange(date, date);
   const { empty, sessionExpired } = strings.today;
-
-  // The current day is stored as no date, so that the screen moves on at midnight.
-  const selectDate = useCallback(
-    (nextDate: LocalDate) =>
-      tabNavigation.setParams({ date: nextDate === currentDate ? undefined : nextDate }),
-    [tabNavigation, currentDate],
-  );
 
   return (
     <Screen
@@ -95,7 +91,7 @@ export function TodayScreen({ route, navigation: tabNavigation }: TabProps<'Toda
           action={{
             label: empty.action,
             icon: 'add',
-            onPress: () => navigation.navigate('AddMeal', route.params),
+            onPress: () => navigation.navigate('AddMeal', { date: selectedDate }),
           }}
         />
       )}

@@ -13,7 +13,7 @@ import type { IntakeSummary } from '../../domain/intakeSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSelectionHandler } from '../../hooks/useSelectionHandler';
 import { strings } from '../../i18n';
-import { useDayNavigation } from '../../navigation/useDayNavigation';
+import { useDayNavigation } from '../../navigation/selectedDay';
 import { useTargets } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 
@@ -32,7 +32,7 @@ export const CaloriesCard = memo(function CaloriesCard({
   previousAverageKcal,
   currentDate,
 }: CaloriesCardProps) {
-  const openDay = useDayNavigation(currentDate);
+  const openDay = useDayNavigation();
   const { formatDate, formatKcal, formatNumber } = useFormatters();
   const targetKcal = useTargets().kcal;
   const [pressedDate, setPressedDate] = useState<LocalDate>();

@@ -24,6 +24,15 @@ interface WeekCardsProps {
   currentDate: LocalDate;
 }
 
+function WeekSkeleton() {
+  return (
+    <>
+      <Skeleton height={300} radius={radii.card} />
+      <Skeleton height={124} radius={radii.card} />
+    </>
+  );
+}
+
 function WeekCards({ startDate, endDate, currentDate }: WeekCardsProps) {
   const navigation = useAppNavigation();
   // Deferred, so that a save on another screen does not wait for the chart.
@@ -32,14 +41,7 @@ function WeekCards({ startDate, endDate, currentDate }: WeekCardsProps) {
     useIntakeSummary(addDays(startDate, -DAYS_PER_WEEK), addDays(startDate, -1)),
   );
 
-  if (!week) {
-    return (
-      <>
-        <Skeleton height={300} radius={radii.card} />
-        <Skeleton height={124} radius={radii.card} />
-      </>
-    );
-  }
+  if (!week) return <WeekSkeleton />;
   if (!week.average) {
     const { title, message, currentWeekMessage, action } = strings.trends.empty;
     const isCurrentWeek = endDate >= currentDate;
@@ -73,6 +75,8 @@ export function TrendsScreen() {
   const { pregnantOrBreastfeeding } = useProfile();
   const weights = useWeights();
   const currentDate = useCurrentDate();
+  // The tab opens at once, and the charts follow in an interruptible render.
+  const isFirstFrame = useDeferredValue(false, true);
   const [weeksAgo, setWeeksAgo] = useState(0);
   const startDate = addDays(
     getWeekStart(currentDate, firstWeekday),
@@ -91,10 +95,16 @@ export function TrendsScreen() {
         />
       }
     >
-      <WeekCards startDate={startDate} endDate={endDate} currentDate={currentDate} />
-      <WeightCard weights={weights} endDate={endDate} />
-      {!pregnantOrBreastfeeding && (
-        <ExpenditureCard weights={weights} currentDate={currentDate} />
+      {isFirstFrame ? (
+        <WeekSkeleton />
+      ) : (
+        <>
+          <WeekCards startDate={startDate} endDate={endDate} currentDate={currentDate} />
+          <WeightCard weights={weights} endDate={endDate} />
+          {!pregnantOrBreastfeeding && (
+            <ExpenditureCard weights={weights} currentDate={currentDate} />
+          )}
+        </>
       )}
     </Screen>
   );
