@@ -20,7 +20,11 @@ module.exports = {
   // With a cold cache, the first screen test also compiles React Native's lazy modules.
   testTimeout: 180_000,
   projects: [
-    { ...sharedOptions, preset: 'jest-expo/ios' },
+    {
+      ...sharedOptions,
+      preset: 'jest-expo/ios',
+      testPathIgnorePatterns: ['/node_modules/', '\\.android\\.test\\.'],
+    },
     {
       ...sharedOptions,
       preset: 'jest-expo/android',

@@ -6,7 +6,7 @@ const SHEET_TITLE = 'Add weight';
 
 async function openWeightSheet() {
   const app = await renderApp({ route: { name: 'Weight' } });
-  fireEvent.press(screen.getAllByRole('button', { name: SHEET_TITLE })[0]!);
+  fireEvent.press(screen.getByRole('button', { name: SHEET_TITLE }));
   return app;
 }
 

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  content: { flexGrow: 1, flexShrink: 1 },
+  content: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NutritionSummary } from '../../components/nutrition/NutritionSummary';
 import { Button } from '../../components/ui/Button';
@@ -29,8 +29,12 @@ import {
   createTargetsFormValues,
 } from './targetsForm';
 
+/** At the default text size; with larger text the macro fields wrap. */
+const MIN_MACRO_FIELD_WIDTH = 80;
+
 export function TargetsScreen({ navigation }: ScreenProps<'Targets'>) {
   const { locale, haptics } = useServices();
+  const { fontScale } = useWindowDimensions();
   const { units } = usePreferences();
   const { saveTargets } = useJournalActions();
   const storedTargets = useTargets();
@@ -109,7 +113,7 @@ export function TargetsScreen({ navigation }: ScreenProps<'Targets'>) {
             key={macro}
             {...getFieldProps(macro)}
             isErrorTextHidden
-            style={styles.macro}
+            style={{ flexGrow: 1, flexBasis: MIN_MACRO_FIELD_WIDTH * fontScale }}
           />
         ))}
       </View>
@@ -131,7 +135,6 @@ export function TargetsScreen({ navigation }: ScreenProps<'Targets'>) {
 }
 
 const styles = StyleSheet.create({
-  macros: { flexDirection: 'row', gap: spacing.sm },
-  macro: { flex: 1 },
+  macros: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   note: { paddingHorizontal: spacing.xs },
 });

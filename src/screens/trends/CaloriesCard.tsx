@@ -103,9 +103,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   selectedDay: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     marginTop: spacing.xs,
   },
-  selectedText: { flex: 1 },
+  selectedText: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { CardSlice } from '../../components/ui/CardSlice';
 import { Icon } from '../../components/ui/Icon';
 import { NumberText, Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { WrappingRow } from '../../components/ui/WrappingRow';
 import type { LocalDate } from '../../domain/dates';
 import type { Stored, WeightEntry } from '../../domain/records';
 import type { WeightFormatter } from '../../domain/units';
@@ -34,6 +35,17 @@ export function WeightRow({
   const changeText =
     previousEntry && weightFormatter.formatChange(previousEntry.kg, entry.kg);
   const isPending = entry.syncState === 'pending';
+  const figures = (
+    <View style={styles.figures}>
+      {isPending && <Icon name="cloud-upload-outline" color="textMuted" size={14} />}
+      {!!changeText && (
+        <NumberText variant="caption" color="textMuted">
+          {changeText}
+        </NumberText>
+      )}
+      <NumberText variant="bodyStrong">{weightText}</NumberText>
+    </View>
+  );
 
   return (
     <CardSlice isFirst={isFirst} isLast={!previousEntry}>
@@ -44,16 +56,9 @@ export function WeightRow({
         onPress={() => onPress(entry)}
         style={styles.row}
       >
-        <Text variant="bodyStrong" style={styles.date}>
-          {dateText}
-        </Text>
-        {isPending && <Icon name="cloud-upload-outline" color="textMuted" size={14} />}
-        <View style={styles.figures}>
-          <NumberText variant="caption" color="textMuted">
-            {changeText}
-          </NumberText>
-          <NumberText variant="bodyStrong">{weightText}</NumberText>
-        </View>
+        <WrappingRow trailing={figures}>
+          <Text variant="bodyStrong">{dateText}</Text>
+        </WrappingRow>
         <Icon name="chevron-forward" color="textMuted" size={16} />
       </Touchable>
     </CardSlice>
@@ -68,13 +73,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  date: { flex: 1 },
-  figures: {
-    maxWidth: '55%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 10,
-  },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

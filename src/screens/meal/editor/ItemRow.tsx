@@ -1,11 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { KcalText } from '../../../components/nutrition/KcalText';
 import { MacroLine } from '../../../components/nutrition/MacroLine';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { WrappingRow } from '../../../components/ui/WrappingRow';
 import { calculateMacroKcal } from '../../../domain/nutrition';
 import type { MealItem } from '../../../domain/records';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -31,7 +32,7 @@ export const ItemRow = memo(function ItemRow({ item, onPress }: ItemRowProps) {
       onPress={() => onPress(item)}
       style={styles.row}
     >
-      <View style={styles.texts}>
+      <WrappingRow trailing={<KcalText kcal={item.kcal} />}>
         <Text variant="bodyStrong">{item.name}</Text>
         {portion !== '' && (
           <Text variant="caption" color="textMuted" numberOfLines={2}>
@@ -45,8 +46,7 @@ export const ItemRow = memo(function ItemRow({ item, onPress }: ItemRowProps) {
         ) : (
           <MacroLine macros={item} />
         )}
-      </View>
-      <KcalText kcal={item.kcal} />
+      </WrappingRow>
       <Icon name="chevron-forward" color="textMuted" size={16} />
     </Touchable>
   );
@@ -59,5 +59,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, gap: 2 },
 });

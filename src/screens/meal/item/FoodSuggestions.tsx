@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Food } from '../../../api/foods';
 import { KcalText } from '../../../components/nutrition/KcalText';
@@ -7,6 +7,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { MenuGroup } from '../../../components/ui/MenuGroup';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { WrappingRow } from '../../../components/ui/WrappingRow';
 import type { ItemAmounts } from '../../../domain/portions';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSelectionHandler } from '../../../hooks/useSelectionHandler';
@@ -101,7 +102,7 @@ function SuggestionRow({ suggestion, onSelect }: SuggestionRowProps) {
         color={food ? 'textMuted' : 'primary'}
         size={17}
       />
-      <View style={styles.texts}>
+      <WrappingRow trailing={<KcalText kcal={amounts.kcal} />}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
@@ -110,8 +111,7 @@ function SuggestionRow({ suggestion, onSelect }: SuggestionRowProps) {
             {portion}
           </Text>
         )}
-      </View>
-      <KcalText kcal={amounts.kcal} />
+      </WrappingRow>
     </Touchable>
   );
 }
@@ -124,6 +124,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 6,
   },
-  texts: { flex: 1 },
   note: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
 });
