@@ -4,6 +4,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { WrappingRow } from '../../components/ui/WrappingRow';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAccount } from '../../store/sessionHooks';
@@ -21,6 +22,13 @@ export function AccountCard() {
   const isPro = isEntitlementCurrent(entitlement);
   const planName = strings.settings.subscription[isPro ? 'pro' : 'free'];
   const needsAttention = condition === 'expired' || condition === 'rejected';
+  const badge = (
+    <View style={[styles.badge, isPro && styles.proBadge]}>
+      <Text variant="captionStrong" color={isPro ? 'primary' : 'textMuted'}>
+        {planName}
+      </Text>
+    </View>
+  );
 
   return (
     <Touchable
@@ -31,19 +39,14 @@ export function AccountCard() {
         <View style={styles.avatar}>
           <Icon name="person" color="primary" size={24} />
         </View>
-        <View style={styles.texts}>
+        <WrappingRow trailing={badge}>
           <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </Text>
           <Text variant="caption" color={needsAttention ? 'warning' : 'textMuted'}>
             {summary}
           </Text>
-        </View>
-        <View style={[styles.badge, isPro && styles.proBadge]}>
-          <Text variant="captionStrong" color={isPro ? 'primary' : 'textMuted'}>
-            {planName}
-          </Text>
-        </View>
+        </WrappingRow>
       </Card>
     </Touchable>
   );
@@ -67,7 +70,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.primaryTint,
   },
-  texts: { flex: 1 },
   badge: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
