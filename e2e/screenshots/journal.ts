@@ -37,10 +37,16 @@ test('favorites', async ({ page }) => {
   await getButton(page, 'Favorites').click();
   await captureScreen(page, 'favorites');
 
+  await getButton(page, /^Log /).nth(1).hover();
+  await page.mouse.down();
+  await page.mouse.move(30, 330, { steps: 10 });
+  await page.mouse.up();
+  await captureScreen(page, 'favorites-swipe');
+
   await getButton(page, 'Options for Usual breakfast').click();
   await captureScreen(page, 'favorites-options');
 
-  await getButton(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await captureScreen(page, 'favorites-undo');
 
   await page.getByRole('searchbox', { name: 'Search by meal or food' }).fill('durian');
@@ -57,6 +63,15 @@ test('empty states', async ({ page }) => {
 
   await getButton(page, 'Favorites').click();
   await captureScreen(page, 'favorites-empty');
+});
+
+test('Today with a meal logged offline', async ({ page, context }) => {
+  await openApp(page, await createTestUser({ meals: [buildTodayMeal({})], targets }));
+  await getButton(page, /^Egg,/).click();
+  await context.setOffline(true);
+  await getButton(page, 'Re-log today').click();
+  await expect(getButton(page, /Waiting to sync/)).toBeVisible();
+  await captureScreen(page, 'today-pending');
 });
 
 test('Today without targets', async ({ page }) => {

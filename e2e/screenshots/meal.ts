@@ -4,7 +4,7 @@ import { captureScreen } from '../support/captureScreen';
 import { estimateMeal, getTextBox } from '../support/mealScreens';
 import { openApp } from '../support/openApp';
 import { expect, getButton, test } from '../support/test';
-import { createTestUser } from '../support/testUser';
+import { createTestUser, pushRecords } from '../support/testUser';
 
 const MEAL_TEXT = 'Two eggs, a slice of toast with butter and a small latte';
 const LONG_NAME =
@@ -103,6 +103,35 @@ test('Meal detail', async ({ page }) => {
   await getButton(page, 'Back').click();
   await getButton(page, /^Slow-roasted/).click();
   await captureScreen(page, 'meal-detail-long');
+});
+
+test('a changed portion of a meal that another phone deletes', async ({ page }) => {
+  const meal = buildMeal(createMealTime(new Date()));
+  const user = await createTestUser({ meals: [meal] });
+  await openApp(page, user);
+  await getButton(page, /^Egg,/).click();
+  await getButton(page, /^Edit Egg/).click();
+  await getTextBox(page, 'Portion').fill('3 large');
+  await captureScreen(page, 'meal-item-portion-changed');
+
+  await getButton(page, 'Done').click();
+  await pushRecords(user.api, {
+    meals: [{ id: meal.id, localDate: meal.localDate, deletedAt: new Date() }],
+  });
+  await expect(page.getByText('deleted on another phone')).toBeVisible();
+  await captureScreen(page, 'meal-detail-deleted-elsewhere');
+});
+
+test('a meal that is gone', async ({ page }) => {
+  const meal = buildMeal(createMealTime(new Date()));
+  const user = await createTestUser({ meals: [meal] });
+  await openApp(page, user);
+  await getButton(page, /^Egg,/).click();
+  await pushRecords(user.api, {
+    meals: [{ id: meal.id, localDate: meal.localDate, deletedAt: new Date() }],
+  });
+  await expect(page.getByText('This meal is gone')).toBeVisible();
+  await captureScreen(page, 'meal-detail-gone');
 });
 
 test('Add meal for an earlier day, with an overlong text', async ({ page }) => {

@@ -16,6 +16,6 @@ test.each([
 
 test('a technical message is never shown', () => {
   expect(getErrorText(new Error('SQLITE_FULL'))).toBe(
-    'That didn’t work. Please try again.',
+    'Something went wrong. Please try again.',
   );
 });

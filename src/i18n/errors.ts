@@ -1,7 +1,7 @@
 import { ApiError, type ApiErrorCode } from '../api/ApiError';
 
 export const ESTIMATE_FAILED_TEXT = 'Couldn’t estimate — try again or log manually';
-const GENERIC_TEXT = 'That didn’t work. Please try again.';
+const GENERIC_TEXT = 'Something went wrong. Please try again.';
 const SERVER_TEXT = 'Mealjot is having trouble right now. Please try again in a moment.';
 
 const TEXT_BY_CODE: Partial<Record<ApiErrorCode, string>> = {

@@ -69,3 +69,8 @@ export const lightColors: Colors = {
 export function createTint(color: string): string {
   return `${color}26`;
 }
+
+/** Returns the opaque `#RRGGBB` color at 0% opacity; `transparent` would fade through gray. */
+export function createTransparent(color: string): string {
+  return `${color}00`;
+}

@@ -20,8 +20,13 @@ export function NutritionSummary({ nutrients, kcalCaption }: NutritionSummaryPro
   const kcalText = kcal === undefined ? '–' : formatNumber(kcal);
   return (
     <Card variant="raised" style={styles.card}>
-      <View style={[styles.figures, styles.kcalAndMacros]}>
-        <View accessible role="group" aria-label={`${kcalText} ${kcalCaption}`}>
+      <View style={styles.figures}>
+        <View
+          style={styles.kcal}
+          accessible
+          role="group"
+          aria-label={`${kcalText} ${kcalCaption}`}
+        >
           <NumberText variant="figure">{kcalText}</NumberText>
           <Text variant="small" color="textMuted">
             {kcalCaption}
@@ -47,6 +52,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  kcalAndMacros: { columnGap: spacing.xxl },
-  macros: { flexGrow: 1, flexShrink: 1 },
+  kcal: { flexGrow: 1 },
+  macros: { flexGrow: 2, flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../theme/theme';
-import { typography, type TextVariant } from '../../theme/typography';
+import { fonts, typography, type TextVariant } from '../../theme/typography';
 import { MAX_FONT_SCALE } from './FixedArea';
 
 export interface InputProps extends TextInputProps {
@@ -30,6 +30,8 @@ export function Input({ label, variant = 'field', style, ...props }: InputProps)
       style={[
         styles.input,
         { fontFamily, fontSize, color: colors.text },
+        // A placeholder in the value's weight would look like a value.
+        props.value === '' && styles.empty,
         // iOS misplaces the text of a single-line input that has a line height.
         props.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
@@ -41,4 +43,5 @@ export function Input({ label, variant = 'field', style, ...props }: InputProps)
 
 const styles = StyleSheet.create({
   input: { padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  empty: { fontFamily: fonts.regular },
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createTransparent } from '../../theme/colors';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -60,7 +61,15 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {!!footer && <FixedArea style={styles.footer}>{footer}</FixedArea>}
+        {!!footer && (
+          <FixedArea style={styles.footer}>
+            <LinearGradient
+              colors={[createTransparent(colors.background), colors.background]}
+              style={styles.scrollEdge}
+            />
+            {footer}
+          </FixedArea>
+        )}
         <View style={{ height: bottomInset }} />
       </KeyboardAvoidingView>
     </View>
@@ -78,6 +87,15 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.lg,
   },
   tabContent: { paddingBottom: TAB_CONTENT_INSET },
+  // Content fades out above the footer instead of ending at a hard edge.
+  scrollEdge: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: {
     gap: 10,
     paddingHorizontal: spacing.screen,
