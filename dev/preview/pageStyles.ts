@@ -39,7 +39,8 @@ export function installPageStyles(): void {
   const style = document.head.appendChild(document.createElement('style'));
   const updateStyles = () => {
     const hasSafeArea = getStandInSettings().safeArea === 'phone';
-    style.textContent = PHONE_FRAME_CSS + COVERED_SCREEN_CSS + (hasSafeArea ? SAFE_AREA_CSS : '');
+    style.textContent =
+      PHONE_FRAME_CSS + COVERED_SCREEN_CSS + (hasSafeArea ? SAFE_AREA_CSS : '');
   };
   updateStyles();
   useStandInSettings.subscribe(updateStyles);
