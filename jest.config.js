@@ -17,6 +17,8 @@ const sharedOptions = {
 };
 
 module.exports = {
+  // The default keeps one core free, which halves the speed on a two-core machine.
+  maxWorkers: '100%',
   // With a cold cache, the first screen test also compiles React Native's lazy modules.
   testTimeout: 180_000,
   projects: [

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -15,6 +17,8 @@ if (!chromiumPath) {
 
 export default defineConfig({
   fullyParallel: true,
+  // The default, half the cores, leaves one worker on a two-core machine.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 90_000,

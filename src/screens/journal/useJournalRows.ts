@@ -4,7 +4,7 @@ import type { FavoriteNames } from '../../hooks/useFavoriteNames';
 import type { MealMonth } from '../../store/journalHooks';
 import { getMonthIndex, listJournalRows, type JournalFilter } from './journalRows';
 
-const DAYS_PER_PAGE = 14;
+const DAYS_PER_PAGE = 30;
 
 /** Indexes one month per task, so that the first keystroke does not index ten years. */
 function useBackgroundIndexing(months: readonly MealMonth[]): void {
