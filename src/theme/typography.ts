@@ -2,9 +2,12 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import type { TextStyle } from 'react-native';
 
+/** Loaded behind the splash screen. Left to load itself, the icon font appears late. */
 export const fontAssets = {
+  Ionicons,
   Inter_400Regular,
   Inter_600SemiBold,
   Inter_700Bold,
