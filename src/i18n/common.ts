@@ -40,7 +40,7 @@ export const common = {
   },
   recovery: {
     title: 'Something went wrong',
-    message: 'Your journal and anything you were typing are safe on this phone.',
+    message: 'Your journal and any meal you were adding are safe on this phone.',
     action: 'Back to Mealjot',
   },
 };
