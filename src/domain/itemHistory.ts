@@ -1,3 +1,4 @@
+import { memoizeByReference } from './memoize';
 import type { MealItem } from './records';
 import { matchesSearchTerms, normalizeSearchText, parseSearchTerms } from './search';
 
@@ -17,9 +18,6 @@ interface HistoryEntry {
 /** One entry per distinct item name, most often logged first. */
 export type ItemHistory = readonly HistoryEntry[];
 
-// A save replaces one month's array, so only that month is indexed again.
-const entriesByMonth = new WeakMap<readonly HistoryMeal[], HistoryEntry[]>();
-
 function mergeEntry(
   entries: Map<string, HistoryEntry>,
   key: string,
@@ -37,10 +35,11 @@ function mergeEntry(
   }
 }
 
-/** Groups by the name as written, so that each distinct name is normalized once. */
-function indexMonth(meals: readonly HistoryMeal[]): HistoryEntry[] {
-  const cachedEntries = entriesByMonth.get(meals);
-  if (cachedEntries) return cachedEntries;
+/**
+ * Groups by the name as written, so that each distinct name is normalized once. A save
+ * replaces one month's array, so only that month is indexed again.
+ */
+const indexMonth = memoizeByReference((meals: readonly HistoryMeal[]): HistoryEntry[] => {
   const entries = new Map<string, HistoryEntry>();
   for (const meal of meals) {
     const updatedAtMs = Date.parse(meal.updatedAt);
@@ -50,10 +49,8 @@ function indexMonth(meals: readonly HistoryMeal[]): HistoryEntry[] {
       mergeEntry(entries, item.name, { normalizedName, item, updatedAtMs, count: 1 });
     }
   }
-  const monthEntries = [...entries.values()];
-  entriesByMonth.set(meals, monthEntries);
-  return monthEntries;
-}
+  return [...entries.values()];
+});
 
 export function buildItemHistory(
   months: readonly { meals: readonly HistoryMeal[] }[],

@@ -1,6 +1,6 @@
 import { createFormatters, type Formatters } from '../i18n/formatters';
 import { useServices } from '../services/ServicesContext';
-import { memoizeByReference } from '../store/memoize';
+import { memoizeByReference } from '../domain/memoize';
 
 const getFormatters = memoizeByReference(createFormatters);
 

@@ -7,15 +7,13 @@ import { AppProviders } from '../AppProviders';
 import { DEFAULT_PREFERENCES } from '../domain/records';
 import type { StackParams } from '../navigation/routes';
 import type { DeviceLocale } from '../services/device';
-import { createTestStores } from './createTestStores';
-
-type StoredData = NonNullable<Parameters<typeof createTestStores>[1]>;
+import { createTestStores, type TestData } from './createTestStores';
 
 type Route = {
   [Name in keyof StackParams]: { name: Name; params?: StackParams[Name] };
 }[keyof StackParams];
 
-interface RenderAppOptions extends StoredData {
+interface RenderAppOptions extends TestData {
   /** The screen to open above the first one. */
   route?: Route;
   standIns?: Partial<StandInSettings>;

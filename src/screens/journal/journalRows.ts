@@ -4,7 +4,7 @@ import type { Meal, MealType, Stored } from '../../domain/records';
 import { normalizeSearchText, parseSearchTerms } from '../../domain/search';
 import type { FavoriteNames } from '../../hooks/useFavoriteNames';
 import type { MealMonth } from '../../store/journalHooks';
-import { memoizeByReference } from '../../store/memoize';
+import { memoizeByReference } from '../../domain/memoize';
 
 export interface DayRow {
   type: 'day';

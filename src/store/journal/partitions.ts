@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { memoizeByReference } from '../memoize';
+import { memoizeByReference } from '../../domain/memoize';
 import {
   compareVersions,
   type Entry,

@@ -10,7 +10,7 @@ import {
   type WeightEntry,
 } from '../../domain/records';
 import { areTargetsAllowed } from '../../domain/targetSuggestion';
-import { memoizeByReference } from '../memoize';
+import { memoizeByReference } from '../../domain/memoize';
 import type { RecordContents, RecordType } from './journalRecord';
 import type { JournalState } from './journalState';
 import {
