@@ -1,3 +1,5 @@
+import stringifySorted from 'fast-json-stable-stringify';
+
 import { hasErrorCode } from '../api/ApiError';
 import { fetchChanges } from '../api/sync';
 import {
@@ -19,7 +21,9 @@ function resolveConflict(local: JournalRecord | undefined, remote: JournalRecord
   // An unsynced edit with an equal time goes to the server, which breaks the tie.
   if (local.syncState !== 'synced') return undefined;
   // A synced version that is later than the server's is one that the server has lost.
-  return order === 0 ? remote : markPending(local);
+  if (order > 0) return markPending(local);
+  // A pull returns this device's own pushes, which need no second write and no render.
+  return stringifySorted(local) === stringifySorted(remote) ? undefined : remote;
 }
 
 function mergeRemoteEntries(partitions: Partitions, remoteEntries: Entry[]): Entry[] {

@@ -46,6 +46,34 @@ test('a pull does not replace a newer pending edit', async () => {
   ]);
 });
 
+async function startWithSyncedMeal() {
+  const app = await createTestApp();
+  app.server.respond('GET /sync', buildPullResponse({ meals: [olderRemoteMeal] }));
+  await app.sync();
+  app.services.storage.writtenKeys.length = 0;
+  return app;
+}
+
+test('a pulled meal that equals the stored one is not written again', async () => {
+  const app = await startWithSyncedMeal();
+  const reorderedMeal = Object.fromEntries(Object.entries(olderRemoteMeal).reverse());
+  app.server.respond('GET /sync', buildPullResponse({ meals: [reorderedMeal] }));
+
+  await app.sync();
+
+  expect(app.services.storage.writtenKeys.join()).not.toContain('meals:2020-01');
+});
+
+test('a pulled meal with the same time and other contents replaces the stored one', async () => {
+  const app = await startWithSyncedMeal();
+  const tieWinner = { ...olderRemoteMeal, sourceText: 'other device' };
+  app.server.respond('GET /sync', buildPullResponse({ meals: [tieWinner] }));
+
+  await app.sync();
+
+  expect(await app.listAllMeals()).toMatchObject([{ sourceText: 'other device' }]);
+});
+
 test('a superseded edit is replaced by the winner', async () => {
   const app = await startWithPendingMeal();
   const winner = { ...meal, sourceText: 'winner', updatedAt: '2099-01-01T00:00:00.000Z' };
