@@ -1,4 +1,5 @@
 const PLATFORM_INDEPENDENT_DIRECTORIES = '<rootDir>/src/(api|domain|export|store|sync)/';
+const PROJECT_SOURCE_FILES = '^(?!.*/node_modules/).*\\.tsx?$';
 
 const sharedOptions = {
   roots: ['<rootDir>'],
@@ -16,21 +17,29 @@ const sharedOptions = {
   ],
 };
 
+/** jest-expo's preset for `platform`, with React Compiler on as in the app's bundles. */
+function createProject(platform, ignoredPattern) {
+  const caller = {
+    name: 'metro',
+    bundler: 'jest',
+    platform,
+    supportsReactCompiler: true,
+  };
+  return {
+    ...sharedOptions,
+    preset: `jest-expo/${platform}`,
+    transform: { [PROJECT_SOURCE_FILES]: ['babel-jest', { caller }] },
+    testPathIgnorePatterns: ['/node_modules/', ignoredPattern],
+  };
+}
+
 module.exports = {
   // The default keeps one core free, which halves the speed on a two-core machine.
   maxWorkers: '100%',
   // With a cold cache, the first screen test also compiles React Native's lazy modules.
   testTimeout: 180_000,
   projects: [
-    {
-      ...sharedOptions,
-      preset: 'jest-expo/ios',
-      testPathIgnorePatterns: ['/node_modules/', '\\.android\\.test\\.'],
-    },
-    {
-      ...sharedOptions,
-      preset: 'jest-expo/android',
-      testPathIgnorePatterns: ['/node_modules/', PLATFORM_INDEPENDENT_DIRECTORIES],
-    },
+    createProject('ios', '\\.android\\.test\\.'),
+    createProject('android', PLATFORM_INDEPENDENT_DIRECTORIES),
   ],
 };

@@ -1,7 +1,7 @@
 const { version } = require('../package.json');
 
 // A project root inherits nothing from its parent. The native project is generated from
-// the root app.config.ts, so only the values that the app reads at run time are here.
+// the root app.config.ts, so only the values that the bundler and the app read are here.
 module.exports = {
   name: 'Mealjot',
   slug: 'mealjot',
@@ -9,4 +9,5 @@ module.exports = {
   version,
   userInterfaceStyle: 'automatic',
   web: { output: 'single' },
+  experiments: { reactCompiler: true },
 };

@@ -7,6 +7,10 @@ interface HistoryMeal {
   updatedAt: string;
 }
 
+interface HistoryMonth {
+  meals: readonly HistoryMeal[];
+}
+
 interface HistoryEntry {
   normalizedName: string;
   /** The most recently saved item of this name. */
@@ -37,27 +41,27 @@ function mergeEntry(
 
 /**
  * Groups by the name as written, so that each distinct name is normalized once. A save
- * replaces one month's array, so only that month is indexed again.
+ * replaces one month, so only that month is indexed again.
  */
-const indexMonth = memoizeByReference((meals: readonly HistoryMeal[]): HistoryEntry[] => {
-  const entries = new Map<string, HistoryEntry>();
-  for (const meal of meals) {
-    const updatedAtMs = Date.parse(meal.updatedAt);
-    for (const item of meal.items) {
-      const normalizedName =
-        entries.get(item.name)?.normalizedName ?? normalizeSearchText(item.name);
-      mergeEntry(entries, item.name, { normalizedName, item, updatedAtMs, count: 1 });
+export const indexMonthItems = memoizeByReference(
+  ({ meals }: HistoryMonth): HistoryEntry[] => {
+    const entries = new Map<string, HistoryEntry>();
+    for (const meal of meals) {
+      const updatedAtMs = Date.parse(meal.updatedAt);
+      for (const item of meal.items) {
+        const normalizedName =
+          entries.get(item.name)?.normalizedName ?? normalizeSearchText(item.name);
+        mergeEntry(entries, item.name, { normalizedName, item, updatedAtMs, count: 1 });
+      }
     }
-  }
-  return [...entries.values()];
-});
+    return [...entries.values()];
+  },
+);
 
-export function buildItemHistory(
-  months: readonly { meals: readonly HistoryMeal[] }[],
-): ItemHistory {
+export function buildItemHistory(months: readonly HistoryMonth[]): ItemHistory {
   const entries = new Map<string, HistoryEntry>();
-  for (const { meals } of months) {
-    indexMonth(meals).forEach((entry) =>
+  for (const month of months) {
+    indexMonthItems(month).forEach((entry) =>
       mergeEntry(entries, entry.normalizedName, entry),
     );
   }

@@ -65,6 +65,15 @@ test('useAllMeals lists every month, newest first', async () => {
   );
 });
 
+test('useAllMeals omits a month whose meals are all deleted', async () => {
+  const meal = buildMeal({ localDate: '2020-01-01' });
+  const { result, actions } = await renderStoreHook(useAllMeals, { meals: [meal] });
+
+  await act(() => actions.deleteMeal(meal.id));
+
+  expect(result.current).toEqual({ isLoaded: true, months: [] });
+});
+
 test('useFavorites derives lastUsedAt from the latest meal', async () => {
   const favorite = buildFavorite();
   const latest = buildMeal({ favoriteId: favorite.id, localDate: '2020-02-01' });

@@ -36,7 +36,7 @@ export function useMealsInRange(startDate: string, endDate: string) {
   const meals = useJournalState(
     useShallow((state) => selectMealsInRange(state, startDate, endDate)),
   );
-  return { meals, isLoaded };
+  return useMemo(() => ({ meals, isLoaded }), [meals, isLoaded]);
 }
 
 export function useDayMeals(date: string): Stored<Meal>[] {
@@ -51,7 +51,7 @@ export function useMeal(id: string): Stored<Meal> | undefined {
 export function useAllMeals(): { months: MealMonth[]; isLoaded: boolean } {
   const isLoaded = useLoadedMonths();
   const months = useJournalState(useShallow(selectMealMonths));
-  return { months, isLoaded };
+  return useMemo(() => ({ months, isLoaded }), [months, isLoaded]);
 }
 
 export function useFavorites(): FavoriteWithUsage[] {

@@ -1,23 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { processInSlices } from '../../hooks/processInSlices';
 import type { FavoriteNames } from '../../hooks/useFavoriteNames';
 import type { MealMonth } from '../../store/journalHooks';
 import { getMonthIndex, listJournalRows, type JournalFilter } from './journalRows';
 
 const DAYS_PER_PAGE = 30;
-
-/** Indexes one month per task, so that the first keystroke does not index ten years. */
-function useBackgroundIndexing(months: readonly MealMonth[]): void {
-  useEffect(() => {
-    const remainingMonths = [...months];
-    const interval = setInterval(() => {
-      const month = remainingMonths.shift();
-      if (month) getMonthIndex(month);
-      else clearInterval(interval);
-    }, 0);
-    return () => clearInterval(interval);
-  }, [months]);
-}
 
 export function useJournalRows(
   months: readonly MealMonth[],
@@ -26,11 +14,10 @@ export function useJournalRows(
 ) {
   const [paging, setPaging] = useState({ filter, dayCount: DAYS_PER_PAGE });
   const dayCount = paging.filter === filter ? paging.dayCount : DAYS_PER_PAGE;
-  const { rows, hasMore } = useMemo(
-    () => listJournalRows(months, filter, favoriteNames, dayCount),
-    [months, filter, favoriteNames, dayCount],
-  );
-  useBackgroundIndexing(months);
+  const { rows, hasMore } = listJournalRows(months, filter, favoriteNames, dayCount);
+
+  // Indexes ahead, so that the first keystroke of a search does not index ten years.
+  useEffect(() => processInSlices(months, getMonthIndex), [months]);
 
   return {
     rows,

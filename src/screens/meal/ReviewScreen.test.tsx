@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { fillField, listStoredMeals, pressButton } from '../../testing/mealScreens';
-import { buildMeal } from '../../testing/recordBuilders';
+import { buildMeal, buildMealItem } from '../../testing/recordBuilders';
 import { renderApp } from '../../testing/renderApp';
 
 const route = { name: 'AddMeal' } as const;
@@ -19,6 +19,21 @@ describe('Review', () => {
 
     const expected = { items: [{ name: 'Egg', grams: 100, kcal: 143, fatG: 9.5 }] };
     expect(listStoredMeals(stores)).toMatchObject([expected, expected]);
+  });
+
+  it('suggests an item that was last logged years ago', async () => {
+    const meals = [
+      buildMeal({ localDate: '2020-03-01' }),
+      buildMeal({ localDate: '2020-02-01' }),
+      buildMeal({ localDate: '2020-01-01', items: [buildMealItem({ name: 'Quince' })] }),
+    ];
+    const { services } = await renderApp({ route, meals });
+    await pressButton('Log manually');
+    await act(async () => services.network.setOnline(false));
+
+    await fillField('Name', 'quin');
+
+    expect(await screen.findByRole('button', { name: /^Quince,/ })).toBeOnTheScreen();
   });
 
   it('keeps the meal on screen when the save fails', async () => {

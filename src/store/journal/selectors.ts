@@ -19,6 +19,7 @@ import {
   listEntries,
   listPartitions,
   type Partition,
+  type Partitions,
 } from './partitions';
 
 // Everything derived from a partition is cached by its identity, so an edit recomputes
@@ -28,7 +29,7 @@ export interface MealMonth {
   /** `YYYY-MM`. */
   month: string;
   /** Oldest first. */
-  meals: Stored<Meal>[];
+  readonly meals: Stored<Meal>[];
 }
 
 const NO_RECORDS: Partition = [];
@@ -95,15 +96,26 @@ export function selectMealsInRange(
 }
 
 const getMealMonth = memoizeByReference((partition: Partition): MealMonth | undefined => {
-  const meals = listMonthMeals(partition);
-  return meals[0] && { month: meals[0].localDate.slice(0, 7), meals };
+  const localDate = partition.find((record) => !record.deletedAt)?.localDate;
+  if (!localDate) return undefined;
+  return {
+    month: localDate.slice(0, 7),
+    // A getter, so that listing the months does not sort the meals of each.
+    get meals() {
+      return listMonthMeals(partition);
+    },
+  };
 });
+
+const listMealMonths = memoizeByReference((partitions: Partitions) =>
+  listPartitions(partitions, 'meals')
+    .flatMap((partition) => getMealMonth(partition) ?? [])
+    .sort((left, right) => compareText(right.month, left.month)),
+);
 
 /** The loaded months that have meals, newest first. */
 export function selectMealMonths(state: JournalState): MealMonth[] {
-  return listPartitions(state.partitions, 'meals')
-    .flatMap((partition) => getMealMonth(partition) ?? [])
-    .sort((left, right) => compareText(right.month, left.month));
+  return listMealMonths(state.partitions);
 }
 
 /** Oldest first. */
@@ -121,27 +133,29 @@ export function selectFavorites(state: JournalState): Stored<Favorite>[] {
   return listFavorites(state.partitions.favorites ?? NO_RECORDS);
 }
 
-const getMonthFavoriteUses = memoizeByReference((month: MealMonth) => {
+const listFavoriteMeals = memoizeByReference((partition: Partition) =>
+  listLiveRecords<Meal>(partition).filter((meal) => meal.favoriteId),
+);
+
+const getFavoriteUses = memoizeByReference((partitions: Partitions) => {
   const lastUses: Record<string, string> = {};
-  for (const { favoriteId, eatenAt } of month.meals) {
-    if (favoriteId) lastUses[favoriteId] = eatenAt;
+  const meals = listPartitions(partitions, 'meals').flatMap(listFavoriteMeals);
+  for (const { favoriteId = '', eatenAt } of meals) {
+    if (eatenAt > (lastUses[favoriteId] ?? '')) lastUses[favoriteId] = eatenAt;
   }
   return lastUses;
 });
 
 /** Maps a favorite's ID to the `eatenAt` of the latest meal logged from it. */
 export function selectFavoriteUses(state: JournalState): Record<string, string> {
-  return Object.assign(
-    {},
-    ...selectMealMonths(state).map(getMonthFavoriteUses).reverse(),
-  );
+  return getFavoriteUses(state.partitions);
 }
 
 const listUnsyncedRecords = memoizeByReference((partition: Partition) =>
   partition.filter((record) => record.syncState !== 'synced'),
 );
 
-const listUnsyncedEntries = memoizeByReference((partitions: JournalState['partitions']) =>
+const listUnsyncedEntries = memoizeByReference((partitions: Partitions) =>
   listEntries(partitions, listUnsyncedRecords),
 );
 

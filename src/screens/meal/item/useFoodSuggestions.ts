@@ -1,11 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { searchFoods } from '../../../api/foods';
-import { buildItemHistory, searchItemHistory } from '../../../domain/itemHistory';
+import { searchItemHistory } from '../../../domain/itemHistory';
 import { countCodePoints, LIMITS } from '../../../domain/records';
-import { useAllMeals } from '../../../store/journalHooks';
 import { useApi, useIsOnline } from '../../../store/sessionHooks';
+import { useItemHistory } from './useItemHistory';
 
 const MAX_PAST_ITEM_COUNT = 3;
 const MAX_FOOD_COUNT = 5;
@@ -15,8 +14,7 @@ const MIN_CATALOG_QUERY_LENGTH = 2;
 export function useFoodSuggestions(name: string) {
   const api = useApi();
   const isOnline = useIsOnline();
-  const { months } = useAllMeals();
-  const history = useMemo(() => buildItemHistory(months), [months]);
+  const history = useItemHistory();
 
   const query = name.trim().toLowerCase();
   const queryLength = countCodePoints(query);
