@@ -27,6 +27,10 @@ const COVERED_SCREEN_CSS = `
     opacity: 0;
   }`;
 
+// On a phone, an inactive tab is detached. The web version paints it behind the active one.
+const INACTIVE_TAB_CSS = `
+  #root [style='z-index: -1;'] > [aria-hidden='true'] { content-visibility: hidden; }`;
+
 // A page cannot set env(safe-area-inset-*), so this overrides the padding that uses it.
 const SAFE_AREA_CSS = `
   [style*='safe-area-inset-top'] { padding: 47px 0 34px !important; }
@@ -40,7 +44,10 @@ export function installPageStyles(): void {
   const updateStyles = () => {
     const hasSafeArea = getStandInSettings().safeArea === 'phone';
     style.textContent =
-      PHONE_FRAME_CSS + COVERED_SCREEN_CSS + (hasSafeArea ? SAFE_AREA_CSS : '');
+      PHONE_FRAME_CSS +
+      COVERED_SCREEN_CSS +
+      INACTIVE_TAB_CSS +
+      (hasSafeArea ? SAFE_AREA_CSS : '');
   };
   updateStyles();
   useStandInSettings.subscribe(updateStyles);

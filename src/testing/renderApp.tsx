@@ -38,7 +38,7 @@ export async function renderApp({
     disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
     ...data.preferences,
   };
-  const { stores, server } = await createTestStores(
+  const { stores, server, actions } = await createTestStores(
     services,
     isSignedOut ? data : { ...data, preferences },
   );
@@ -51,5 +51,5 @@ export async function renderApp({
     </AppProviders>,
   );
   await act(async () => {});
-  return { services, stores, server, user: userEvent.setup() };
+  return { services, stores, server, actions, user: userEvent.setup() };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 /** Returns the width of the view that gets `onLayout`; 0 until it is measured. */
@@ -6,6 +6,8 @@ export function useLayoutWidth() {
   const [width, setWidth] = useState(0);
   return {
     width,
-    onLayout: (event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width),
+    // A chart mounts with its width, in a render that input can interrupt.
+    onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+      startTransition(() => setWidth(layout.width)),
   };
 }

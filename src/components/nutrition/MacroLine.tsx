@@ -1,7 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MACROS, type Macros } from '../../domain/nutrition';
+import { MACROS, type Macro, type Macros } from '../../domain/nutrition';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { Text } from '../ui/Text';
@@ -9,8 +9,16 @@ import { MACRO_COLORS } from './appearance';
 
 const NO_BREAK_SPACE = '\u00a0';
 
+const Bullet = memo(function Bullet({ macro }: { macro: Macro }) {
+  return (
+    <Text variant="small" color={MACRO_COLORS[macro]} style={styles.bullet}>
+      ●
+    </Text>
+  );
+});
+
 /**
- * "P 23 g  C 27 g  F 21 g", each after its colored dot. It is one native text view, which
+ * "P 23 g  C 27 g  F 21 g", each after its colored bullet. It is one native text view, which
  * keeps list rows cheap.
  */
 export function MacroLine({ macros }: { macros: Macros }) {
@@ -20,9 +28,7 @@ export function MacroLine({ macros }: { macros: Macros }) {
       {MACROS.map((macro, index) => (
         <Fragment key={macro}>
           {index > 0 && '  '}
-          <Text variant="small" color={MACRO_COLORS[macro]} style={styles.dot}>
-            ●
-          </Text>
+          <Bullet macro={macro} />
           {` ${strings.common.macroInitials[macro]} ${formatGrams(macros[macro])}`.replaceAll(
             ' ',
             NO_BREAK_SPACE,
@@ -33,4 +39,4 @@ export function MacroLine({ macros }: { macros: Macros }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { flexShrink: 1 }, dot: { fontSize: 10 } });
+const styles = StyleSheet.create({ line: { flexShrink: 1 }, bullet: { fontSize: 10 } });

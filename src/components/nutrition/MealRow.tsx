@@ -64,20 +64,20 @@ export const MealRow = memo(function MealRow({
         tile
       )}
       <View style={styles.body}>
-        <View style={styles.line}>
-          <View style={styles.title}>
-            <Text
-              variant="bodyStrong"
-              numberOfLines={fontScale > LARGE_FONT_SCALE ? 3 : 1}
-              style={styles.shrink}
-            >
-              {title}
-            </Text>
-            {syncMark && <Icon name={syncMark.icon} color={syncMark.color} size={15} />}
-          </View>
-          <NumberText variant="bodyStrong">{formatNumber(totals.kcal)}</NumberText>
+        <View style={styles.summary}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={fontScale > LARGE_FONT_SCALE ? 3 : 1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {syncMark && <Icon name={syncMark.icon} color={syncMark.color} size={15} />}
+          <NumberText variant="bodyStrong" style={styles.kcal}>
+            {formatNumber(totals.kcal)}
+          </NumberText>
         </View>
-        <View style={[styles.line, styles.wrap]}>
+        <View style={styles.details}>
           <MacroLine macros={totals} />
           <Text variant="small" color="textMuted">
             {time}
@@ -115,8 +115,13 @@ const styles = StyleSheet.create({
   photo: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.field },
   body: { flex: 1, gap: spacing.xs },
   skeletonBody: { gap: 10 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: spacing.sm },
-  wrap: { flexWrap: 'wrap' },
-  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrink: { flexShrink: 1 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+  kcal: { alignSelf: 'flex-start', marginLeft: 'auto' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

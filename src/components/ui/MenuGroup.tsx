@@ -8,15 +8,17 @@ import { SectionHeader } from './SectionHeader';
 
 interface MenuGroupProps {
   title?: string;
+  /** Muted text opposite the title. */
+  detail?: string;
   children: ReactNode;
 }
 
 /** A card of rows with dividers between them. */
-export function MenuGroup({ title, children }: MenuGroupProps) {
+export function MenuGroup({ title, detail, children }: MenuGroupProps) {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.group}>
-      {title !== undefined && <SectionHeader title={title} />}
+      {title !== undefined && <SectionHeader title={title} detail={detail} />}
       <Card variant="list">
         {rows.map((row, index) => (
           <Fragment key={row.key}>

@@ -29,11 +29,12 @@ export function MenuRow({
   iconColor,
   isDestructive,
   onPress,
-  trailing = onPress && !isDestructive && (
-    <Icon name="chevron-forward" color="textMuted" size={16} />
-  ),
+  trailing,
 }: MenuRowProps) {
   const isLargeText = useIsLargeText();
+  const arrow = onPress && !isDestructive && (
+    <Icon name="chevron-forward" color="textMuted" size={16} />
+  );
   const content = (
     <>
       {icon && !isLargeText && (
@@ -56,7 +57,7 @@ export function MenuRow({
           </Text>
         )}
       </View>
-      {trailing}
+      {trailing === undefined ? arrow : trailing}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -1,16 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createTransparent } from '../../theme/colors';
-import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { FixedArea } from './FixedArea';
 import { FormScrollView } from './FormScrollView';
+import { ScreenBackground } from './ScreenBackground';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -34,16 +34,11 @@ export function Screen({
   children,
 }: ScreenProps) {
   const { colors } = useTheme();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInTab ? 0 : insets.bottom;
   return (
-    <View style={styles.screen}>
-      <LinearGradient
-        colors={[colors.backgroundTop, colors.background]}
-        style={styles.top}
-      />
+    <ScreenBackground>
       {background}
       <KeyboardAvoidingView
         behavior="padding"
@@ -72,13 +67,11 @@ export function Screen({
         )}
         <View style={{ height: bottomInset }} />
       </KeyboardAvoidingView>
-    </View>
+    </ScreenBackground>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
-  top: { position: 'absolute', top: 0, left: 0, right: 0, height: '30%' },
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
     gap: spacing.block,
@@ -102,4 +95,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-}));
+});

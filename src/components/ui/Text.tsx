@@ -1,9 +1,12 @@
 import { useContext, type Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
 import type { ColorName } from '../../theme/colors';
-import { useTheme } from '../../theme/theme';
 import { typography, type TextVariant } from '../../theme/typography';
 import { MaxFontScaleContext } from './FixedArea';
 
@@ -24,19 +27,13 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
-  const styles = useStyles();
+  const colorStyles = useColorStyles();
   const maxFontScale = useContext(MaxFontScaleContext);
   const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE;
   return (
     <NativeText
       maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : maxFontScale}
-      style={[
-        styles[variant],
-        { color: colors[color] },
-        isCentered && styles.centered,
-        style,
-      ]}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...props}
     />
   );
@@ -44,12 +41,15 @@ export function Text({
 
 /** Text whose digits have equal widths, so that figures align and do not shift. */
 export function NumberText({ style, ...props }: TextProps) {
-  const styles = useStyles();
   return <Text style={[styles.tabular, style]} {...props} />;
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   ...typography,
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
-}));
+});
+
+const useColorStyles = createStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

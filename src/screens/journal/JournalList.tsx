@@ -1,10 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MealRow, MealRowSkeleton } from '../../components/nutrition/MealRow';
-import { CardSlice } from '../../components/ui/CardSlice';
+import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TAB_CONTENT_INSET } from '../../components/ui/Screen';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
@@ -16,6 +15,8 @@ import { useTargets, type MealMonth } from '../../store/journalHooks';
 import { spacing } from '../../theme/tokens';
 import { DayHeader } from './DayHeader';
 import type { JournalFilter, JournalRow } from './journalRows';
+import { MealCell } from './MealCell';
+import { useGradualRows } from './useGradualRows';
 import { useJournalRows } from './useJournalRows';
 
 interface JournalListProps {
@@ -26,10 +27,14 @@ interface JournalListProps {
   onClearFilter: () => void;
 }
 
-const getRowKey = (row: JournalRow) => row.key;
-const getRowType = (row: JournalRow) => row.type;
+/** FlashList's default on phones. Its default in a browser is twice this. */
+const DRAW_DISTANCE = 250;
 
-export const JournalList = memo(function JournalList({
+const getRowKey = (row: JournalRow) => row.key;
+// A cell that is recycled for the same meal type keeps its icon.
+const getRowType = (row: JournalRow) => (row.type === 'day' ? 'day' : row.meal.mealType);
+
+export function JournalList({
   months,
   isLoaded,
   favoriteNames,
@@ -41,6 +46,7 @@ export const JournalList = memo(function JournalList({
   const { kcal: targetKcal } = useTargets();
   const { rows, loadNextPage } = useJournalRows(months, filter, favoriteNames);
   const listRef = useRef<FlashListRef<JournalRow>>(null);
+  const { revealedRows, isComplete } = useGradualRows(rows);
   const { empty, noResults } = strings.journal;
 
   useScrollToTop(listRef);
@@ -49,30 +55,24 @@ export const JournalList = memo(function JournalList({
   }, [filter]);
 
   const openDay = useDayNavigation();
-  const openMeal = useCallback(
-    (mealId: string) => navigation.navigate('MealDetail', { mealId }),
-    [navigation],
-  );
-  const renderRow = useCallback(
-    ({ item: row }: { item: JournalRow }) =>
-      row.type === 'day' ? (
-        <DayHeader
-          row={row}
-          currentDate={currentDate}
-          targetKcal={targetKcal}
-          onPress={openDay}
-        />
-      ) : (
-        <CardSlice isFirst={row.isFirst} isLast={row.isLast}>
-          <MealRow
-            meal={row.meal}
-            favoriteName={favoriteNames.get(row.meal.favoriteId)}
-            onPress={openMeal}
-          />
-        </CardSlice>
-      ),
-    [currentDate, targetKcal, favoriteNames, openDay, openMeal],
-  );
+  const openMeal = (mealId: string) => navigation.navigate('MealDetail', { mealId });
+  const renderRow = ({ item: row }: { item: JournalRow }) =>
+    row.type === 'day' ? (
+      <DayHeader
+        row={row}
+        currentDate={currentDate}
+        targetKcal={targetKcal}
+        onPress={openDay}
+      />
+    ) : (
+      <MealCell
+        meal={row.meal}
+        isFirst={row.isFirst}
+        isLast={row.isLast}
+        favoriteName={favoriteNames.get(row.meal.favoriteId)}
+        onPress={openMeal}
+      />
+    );
 
   const emptyState =
     months.length === 0 ? (
@@ -98,22 +98,23 @@ export const JournalList = memo(function JournalList({
   return (
     <FlashList
       ref={listRef}
-      data={rows}
+      data={revealedRows}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      onEndReached={loadNextPage}
+      onEndReached={isComplete ? loadNextPage : undefined}
       onEndReachedThreshold={2}
       // New meals arrive at the top and must be visible there.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListEmptyComponent={isLoaded ? emptyState : null}
+      ListEmptyComponent={isLoaded && rows.length === 0 ? emptyState : null}
       ListFooterComponent={isLoaded ? null : MealRowSkeleton}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildMeal, buildMealItem } from '../../testing/recordBuilders';
 import { renderApp } from '../../testing/renderApp';
@@ -30,4 +30,14 @@ test('a search without matches has its own state', async () => {
   await user.paste(screen.getByLabelText('Search your meals'), 'pizza');
 
   expect(await screen.findByText('No meals found')).toBeOnTheScreen();
+});
+
+test('a meal saved while another tab is open is listed on return', async () => {
+  const { user, actions } = await renderApp({ route });
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await act(() => actions.saveMeal(buildMeal({ localDate: '2020-01-01' })));
+
+  await user.press(screen.getByRole('tab', { name: 'Journal' }));
+
+  expect(await screen.findByRole('button', { name: /^Egg,/ })).toBeOnTheScreen();
 });

@@ -1,18 +1,12 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ComponentProps,
-} from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { useFavoriteNames } from '../../hooks/useFavoriteNames';
+import { useValueWhileFocused } from '../../hooks/useValueWhileFocused';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAllMeals } from '../../store/journalHooks';
@@ -21,25 +15,15 @@ import { JournalList } from './JournalList';
 import type { JournalFilter } from './journalRows';
 import { MealTypeFilter } from './MealTypeFilter';
 
-type ListProps = Omit<ComponentProps<typeof JournalList>, 'onClearFilter'>;
-
 const NO_FILTER: JournalFilter = { query: '' };
 
 export function JournalScreen() {
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
-  const { months, isLoaded } = useAllMeals();
+  const { months, isLoaded } = useValueWhileFocused(useAllMeals());
   const favoriteNames = useFavoriteNames();
-  // The list follows in a render of lower priority, so that opening the tab, typing and a
-  // save on another screen do not wait for it.
-  const listProps = useDeferredValue<ListProps | null>(
-    useMemo(
-      () => ({ months, isLoaded, favoriteNames, filter }),
-      [months, isLoaded, favoriteNames, filter],
-    ),
-    null,
-  );
-  const clearFilter = useCallback(() => setFilter(NO_FILTER), []);
+  // The list follows in a render of lower priority, so that typing does not wait for it.
+  const listFilter = useDeferredValue(filter);
 
   return (
     <Screen
@@ -68,13 +52,13 @@ export function JournalScreen() {
         value={filter.mealType}
         onChange={(mealType) => setFilter({ ...filter, mealType })}
       />
-      {listProps ? (
-        <JournalList {...listProps} onClearFilter={clearFilter} />
-      ) : (
-        <View style={styles.inset}>
-          <MealRowSkeleton />
-        </View>
-      )}
+      <JournalList
+        months={months}
+        isLoaded={isLoaded}
+        favoriteNames={favoriteNames}
+        filter={listFilter}
+        onClearFilter={() => setFilter(NO_FILTER)}
+      />
     </Screen>
   );
 }

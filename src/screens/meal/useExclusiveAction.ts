@@ -16,10 +16,9 @@ export function useExclusiveAction() {
       await action();
     } catch (error) {
       showErrorToast(error);
-    } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
     }
+    isRunningRef.current = false;
+    setIsRunning(false);
   }
 
   return { runAction, isRunning };

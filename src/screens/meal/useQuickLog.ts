@@ -40,35 +40,37 @@ export function useQuickLog() {
       : loggedFor(title, formatRelativeDate(date, today));
   }
 
-  return async function logMeal(source: MealSource, target: QuickLogTarget = {}) {
-    const blockedSourceIds = blockedSourceIdsRef.current;
-    if (blockedSourceIds.has(source.id)) return false;
-    blockedSourceIds.add(source.id);
-
+  async function saveCopy(source: MealSource, target: QuickLogTarget): Promise<void> {
     const now = new Date();
     const today = toLocalDate(now);
-    const {
-      date = today,
-      mealType = isFavorite(source) ? getDefaultMealType(now) : source.mealType,
-      mealTime = getDefaultMealTime(date, mealType, now),
-    } = target;
+    const mealType =
+      target.mealType ?? (isFavorite(source) ? getDefaultMealType(now) : source.mealType);
+    const mealTime =
+      target.mealTime ?? getDefaultMealTime(target.date ?? today, mealType, now);
     const meal = createMealFrom(source, mealType, mealTime);
-    try {
-      await saveMeal(meal);
-      haptics.notifySuccess();
-      showToast({
-        message: formatMessage(source, meal.localDate, today),
-        action: {
-          label: strings.common.undo,
-          onPress: () => deleteMeal(meal.id).catch(showErrorToast),
-        },
-      });
-      return true;
-    } catch (error) {
-      showErrorToast(error);
-      return false;
-    } finally {
-      setTimeout(() => blockedSourceIds.delete(source.id), DOUBLE_TAP_WINDOW_MS);
-    }
+    await saveMeal(meal);
+    haptics.notifySuccess();
+    showToast({
+      message: formatMessage(source, meal.localDate, today),
+      action: {
+        label: strings.common.undo,
+        onPress: () => deleteMeal(meal.id).catch(showErrorToast),
+      },
+    });
+  }
+
+  return function logMeal(source: MealSource, target: QuickLogTarget = {}) {
+    const blockedSourceIds = blockedSourceIdsRef.current;
+    if (blockedSourceIds.has(source.id)) return Promise.resolve(false);
+    blockedSourceIds.add(source.id);
+    return saveCopy(source, target)
+      .then(() => true)
+      .catch((error) => {
+        showErrorToast(error);
+        return false;
+      })
+      .finally(() =>
+        setTimeout(() => blockedSourceIds.delete(source.id), DOUBLE_TAP_WINDOW_MS),
+      );
   };
 }

@@ -1,50 +1,56 @@
-import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { MealRow } from '../../components/nutrition/MealRow';
 import { MenuGroup } from '../../components/ui/MenuGroup';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { sumMealNutrients } from '../../domain/nutrition';
-import { MEAL_TYPES, type Meal, type Stored } from '../../domain/records';
+import { MEAL_TYPES, type Meal, type MealType, type Stored } from '../../domain/records';
 import { useFavoriteNames } from '../../hooks/useFavoriteNames';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme/tokens';
 
-/** One day's meals, grouped by meal type. */
-export function DayMeals({ meals }: { meals: Stored<Meal>[] }) {
+interface MealSectionProps {
+  mealType: MealType;
+  meals: Stored<Meal>[];
+}
+
+function hasEqualProps(previous: MealSectionProps, next: MealSectionProps) {
+  return previous.mealType === next.mealType && shallow(previous.meals, next.meals);
+}
+
+const MealSection = memo(function MealSection({ mealType, meals }: MealSectionProps) {
   const navigation = useAppNavigation();
   const { formatKcal } = useFormatters();
   const favoriteNames = useFavoriteNames();
-  const openMeal = useCallback(
-    (mealId: string) => navigation.navigate('MealDetail', { mealId }),
-    [navigation],
-  );
+  const openMeal = (mealId: string) => navigation.navigate('MealDetail', { mealId });
 
+  return (
+    <MenuGroup
+      title={strings.common.mealTypes[mealType]}
+      detail={formatKcal(sumMealNutrients(meals).kcal)}
+    >
+      {meals.map((meal, index) => (
+        <MealRow
+          // Keying by index updates the rows in place when the day changes.
+          key={index}
+          meal={meal}
+          favoriteName={favoriteNames.get(meal.favoriteId)}
+          onPress={openMeal}
+        />
+      ))}
+    </MenuGroup>
+  );
+}, hasEqualProps);
+
+/** One day's meals, grouped by meal type. */
+export function DayMeals({ meals }: { meals: Stored<Meal>[] }) {
   return MEAL_TYPES.map((mealType) => {
     const typeMeals = meals.filter((meal) => meal.mealType === mealType);
-    if (typeMeals.length === 0) return null;
     return (
-      <View key={mealType} style={styles.section}>
-        <SectionHeader
-          title={strings.common.mealTypes[mealType]}
-          detail={formatKcal(sumMealNutrients(typeMeals).kcal)}
-        />
-        <MenuGroup>
-          {typeMeals.map((meal, index) => (
-            <MealRow
-              // Keying by index updates the rows in place when the day changes.
-              key={index}
-              meal={meal}
-              favoriteName={favoriteNames.get(meal.favoriteId)}
-              onPress={openMeal}
-            />
-          ))}
-        </MenuGroup>
-      </View>
+      typeMeals.length > 0 && (
+        <MealSection key={mealType} mealType={mealType} meals={typeMeals} />
+      )
     );
   });
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.sm } });

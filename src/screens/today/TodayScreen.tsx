@@ -1,24 +1,18 @@
 import { useState } from 'react';
 
-import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { Banner } from '../../components/ui/Banner';
 import { DateTimeSheet } from '../../components/ui/DateTimeSheet';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { MenuGroup } from '../../components/ui/MenuGroup';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { getEndOfDay, toInstant, toLocalDate } from '../../domain/dates';
-import { sumMealNutrients } from '../../domain/nutrition';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDaySelection, useSelectedDate } from '../../navigation/selectedDay';
-import { useMealsInRange } from '../../store/journalHooks';
 import { useSession } from '../../store/sessionHooks';
-import { DayMeals } from './DayMeals';
-import { DayTotalsCard } from './DayTotalsCard';
+import { DayContent } from './DayContent';
 import { WeekStrip } from './WeekStrip';
 
 export function TodayScreen() {
@@ -30,8 +24,7 @@ export function TodayScreen() {
   const selectedDate = useSelectedDate();
   const selectDate = useDaySelection();
   const date = selectedDate ?? currentDate;
-  const { meals, isLoaded } = useMealsInRange(date, date);
-  const { empty, sessionExpired } = strings.today;
+  const { sessionExpired } = strings.today;
 
   return (
     <Screen
@@ -75,26 +68,7 @@ export function TodayScreen() {
         currentDate={currentDate}
         onSelectDate={selectDate}
       />
-      <DayTotalsCard totals={sumMealNutrients(meals)} />
-      <DayMeals meals={meals} />
-      {meals.length === 0 && !isLoaded && (
-        <MenuGroup>
-          <MealRowSkeleton />
-          <MealRowSkeleton />
-        </MenuGroup>
-      )}
-      {meals.length === 0 && isLoaded && (
-        <EmptyState
-          icon="restaurant"
-          title={empty.title}
-          message={empty.message}
-          action={{
-            label: empty.action,
-            icon: 'add',
-            onPress: () => navigation.navigate('AddMeal', { date: selectedDate }),
-          }}
-        />
-      )}
+      <DayContent date={date} />
       <DateTimeSheet
         isOpen={isPickerOpen}
         title={strings.today.pickDay}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -35,10 +35,10 @@ function WeekSkeleton() {
 
 function WeekCards({ startDate, endDate, currentDate }: WeekCardsProps) {
   const navigation = useAppNavigation();
-  // Deferred, so that a save on another screen does not wait for the chart.
-  const week = useDeferredValue(useIntakeSummary(startDate, endDate));
-  const previousWeek = useDeferredValue(
-    useIntakeSummary(addDays(startDate, -DAYS_PER_WEEK), addDays(startDate, -1)),
+  const week = useIntakeSummary(startDate, endDate);
+  const previousWeek = useIntakeSummary(
+    addDays(startDate, -DAYS_PER_WEEK),
+    addDays(startDate, -1),
   );
 
   if (!week) return <WeekSkeleton />;
@@ -75,8 +75,6 @@ export function TrendsScreen() {
   const { pregnantOrBreastfeeding } = useProfile();
   const weights = useWeights();
   const currentDate = useCurrentDate();
-  // The tab opens at once, and the charts follow in an interruptible render.
-  const isFirstFrame = useDeferredValue(false, true);
   const [weeksAgo, setWeeksAgo] = useState(0);
   const startDate = addDays(
     getWeekStart(currentDate, firstWeekday),
@@ -95,16 +93,10 @@ export function TrendsScreen() {
         />
       }
     >
-      {isFirstFrame ? (
-        <WeekSkeleton />
-      ) : (
-        <>
-          <WeekCards startDate={startDate} endDate={endDate} currentDate={currentDate} />
-          <WeightCard weights={weights} endDate={endDate} />
-          {!pregnantOrBreastfeeding && (
-            <ExpenditureCard weights={weights} currentDate={currentDate} />
-          )}
-        </>
+      <WeekCards startDate={startDate} endDate={endDate} currentDate={currentDate} />
+      <WeightCard weights={weights} endDate={endDate} />
+      {!pregnantOrBreastfeeding && (
+        <ExpenditureCard weights={weights} currentDate={currentDate} />
       )}
     </Screen>
   );

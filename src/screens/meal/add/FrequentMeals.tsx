@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MealRowSkeleton } from '../../../components/nutrition/MealRow';
@@ -15,6 +14,7 @@ import { isFavorite, type MealSource } from '../../../domain/mealCopies';
 import type { MealType } from '../../../domain/records';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useValueWhileFocused } from '../../../hooks/useValueWhileFocused';
 import { strings } from '../../../i18n';
 import { formatItemNames, formatMealTitle } from '../../../i18n/mealTitle';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -35,15 +35,11 @@ export function FrequentMeals({
   const { formatRelativeDate } = useFormatters();
   const currentDate = useCurrentDate();
   const favorites = useFavorites();
-  const { meals, isLoaded } = useMealsInRange(
-    addDays(currentDate, -FREQUENT_MEAL_WINDOW_DAYS),
-    currentDate,
+  const { meals, isLoaded } = useValueWhileFocused(
+    useMealsInRange(addDays(currentDate, -FREQUENT_MEAL_WINDOW_DAYS), currentDate),
   );
   // Ranking a partly loaded range would reorder the rows during a tap.
-  const sources = useMemo(
-    () => (isLoaded ? findFrequentMeals(meals, favorites, mealType) : []),
-    [isLoaded, meals, favorites, mealType],
-  );
+  const sources = isLoaded ? findFrequentMeals(meals, favorites, mealType) : [];
   const text = strings.meal.add;
 
   async function logAndClose(source: MealSource) {
