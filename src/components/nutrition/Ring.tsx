@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, type CircleProps } from 'react-native-svg';
@@ -30,7 +30,7 @@ interface RingProps extends RingFrameProps {
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-function AnimatedArc({
+const AnimatedArc = memo(function AnimatedArc({
   strokeDashoffset,
   ...props
 }: CircleProps & { strokeDashoffset: number }) {
@@ -38,7 +38,7 @@ function AnimatedArc({
     strokeDashoffset: withTiming(strokeDashoffset, { duration: durationsMs.long }),
   }));
   return <AnimatedCircle {...props} animatedProps={animatedProps} />;
-}
+});
 
 export function Ring({
   size,
@@ -54,13 +54,15 @@ export function Ring({
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
   const ArcCircle = isAnimated ? AnimatedArc : Circle;
+  // An empty animated arc stays mounted, so that it can grow from zero.
+  const drawnArcs = arcs.filter(({ length }) => isAnimated || length > 0);
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size}>
           {definitions}
           <Circle {...circle} stroke={colors.control} />
-          {arcs.map(({ key, stroke, start, length }) => (
+          {drawnArcs.map(({ key, stroke, start, length }) => (
             <ArcCircle
               key={key}
               {...circle}
@@ -68,7 +70,7 @@ export function Ring({
               // A round cap would draw an empty arc as a dot.
               strokeOpacity={length > 0 ? 1 : 0}
               strokeLinecap="round"
-              strokeDasharray={[circumference, circumference]}
+              strokeDasharray={circumference}
               strokeDashoffset={circumference * (1 - length)}
               transform={`rotate(${start * 360 - 90} ${center} ${center})`}
             />

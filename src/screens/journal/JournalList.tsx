@@ -31,8 +31,7 @@ interface JournalListProps {
 const DRAW_DISTANCE = 250;
 
 const getRowKey = (row: JournalRow) => row.key;
-// A cell that is recycled for the same meal type keeps its icon.
-const getRowType = (row: JournalRow) => (row.type === 'day' ? 'day' : row.meal.mealType);
+const getRowType = (row: JournalRow) => row.type;
 
 export function JournalList({
   months,

@@ -1,56 +1,50 @@
-import { memo } from 'react';
-import { shallow } from 'zustand/shallow';
+import { useDeferredValue } from 'react';
 
-import { MealRow } from '../../components/nutrition/MealRow';
+import { MealRowSkeleton } from '../../components/nutrition/MealRow';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { MenuGroup } from '../../components/ui/MenuGroup';
-import { sumMealNutrients } from '../../domain/nutrition';
-import { MEAL_TYPES, type Meal, type MealType, type Stored } from '../../domain/records';
-import { useFavoriteNames } from '../../hooks/useFavoriteNames';
-import { useFormatters } from '../../hooks/useFormatters';
+import type { LocalDate } from '../../domain/dates';
+import { MEAL_TYPES } from '../../domain/records';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { useSelectedDayStore } from '../../navigation/selectedDay';
+import { useMealsInRange } from '../../store/journalHooks';
+import { MealSection } from './MealSection';
 
-interface MealSectionProps {
-  mealType: MealType;
-  meals: Stored<Meal>[];
-}
-
-function hasEqualProps(previous: MealSectionProps, next: MealSectionProps) {
-  return previous.mealType === next.mealType && shallow(previous.meals, next.meals);
-}
-
-const MealSection = memo(function MealSection({ mealType, meals }: MealSectionProps) {
+/** The meals of `date`, grouped by meal type. */
+export function DayMeals({ date }: { date: LocalDate }) {
   const navigation = useAppNavigation();
-  const { formatKcal } = useFormatters();
-  const favoriteNames = useFavoriteNames();
-  const openMeal = (mealId: string) => navigation.navigate('MealDetail', { mealId });
+  const selectedDayStore = useSelectedDayStore();
+  // The ring answers a change of day first, and the meals follow in an interruptible render.
+  const listDate = useDeferredValue(date);
+  const { meals, isLoaded } = useMealsInRange(listDate, listDate);
+  const { empty } = strings.today;
 
-  return (
-    <MenuGroup
-      title={strings.common.mealTypes[mealType]}
-      detail={formatKcal(sumMealNutrients(meals).kcal)}
-    >
-      {meals.map((meal, index) => (
-        <MealRow
-          // Keying by index updates the rows in place when the day changes.
-          key={index}
-          meal={meal}
-          favoriteName={favoriteNames.get(meal.favoriteId)}
-          onPress={openMeal}
-        />
-      ))}
-    </MenuGroup>
-  );
-}, hasEqualProps);
-
-/** One day's meals, grouped by meal type. */
-export function DayMeals({ meals }: { meals: Stored<Meal>[] }) {
-  return MEAL_TYPES.map((mealType) => {
-    const typeMeals = meals.filter((meal) => meal.mealType === mealType);
+  if (meals.length > 0) {
+    return MEAL_TYPES.map((mealType) => {
+      const typeMeals = meals.filter((meal) => meal.mealType === mealType);
+      if (typeMeals.length === 0) return null;
+      return <MealSection key={mealType} mealType={mealType} meals={typeMeals} />;
+    });
+  }
+  if (!isLoaded) {
     return (
-      typeMeals.length > 0 && (
-        <MealSection key={mealType} mealType={mealType} meals={typeMeals} />
-      )
+      <MenuGroup>
+        <MealRowSkeleton />
+        <MealRowSkeleton />
+      </MenuGroup>
     );
-  });
+  }
+  return (
+    <EmptyState
+      icon="restaurant"
+      title={empty.title}
+      message={empty.message}
+      action={{
+        label: empty.action,
+        icon: 'add',
+        onPress: () => navigation.navigate('AddMeal', selectedDayStore.getState()),
+      }}
+    />
+  );
 }

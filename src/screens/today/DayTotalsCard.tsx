@@ -3,11 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { NumberText, Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { calculateMacroShares, MACROS, type Nutrients } from '../../domain/nutrition';
+import type { LocalDate } from '../../domain/dates';
+import { calculateMacroShares, MACROS, sumMealNutrients } from '../../domain/nutrition';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useTargets } from '../../store/journalHooks';
+import { useDayMeals, useTargets } from '../../store/journalHooks';
 import { sizes, spacing } from '../../theme/tokens';
 import { CalorieRing } from './CalorieRing';
 import { MacroBar } from './MacroBar';
@@ -16,11 +17,12 @@ const NARROW_WINDOW_WIDTH = 375;
 const NARROW_RING_SIZE = 98;
 const MIN_BAR_WIDTH = 118;
 
-export function DayTotalsCard({ totals }: { totals: Nutrients }) {
+export function DayTotalsCard({ date }: { date: LocalDate }) {
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { formatNumber, formatKcal } = useFormatters();
   const targets = useTargets();
+  const totals = sumMealNutrients(useDayMeals(date));
   const isNarrow = width < NARROW_WINDOW_WIDTH;
   const shares = calculateMacroShares(totals);
   return (

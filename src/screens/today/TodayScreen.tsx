@@ -12,7 +12,8 @@ import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDaySelection, useSelectedDate } from '../../navigation/selectedDay';
 import { useSession } from '../../store/sessionHooks';
-import { DayContent } from './DayContent';
+import { DayMeals } from './DayMeals';
+import { DayTotalsCard } from './DayTotalsCard';
 import { WeekStrip } from './WeekStrip';
 
 export function TodayScreen() {
@@ -68,7 +69,8 @@ export function TodayScreen() {
         currentDate={currentDate}
         onSelectDate={selectDate}
       />
-      <DayContent date={date} />
+      <DayTotalsCard date={date} />
+      <DayMeals date={date} />
       <DateTimeSheet
         isOpen={isPickerOpen}
         title={strings.today.pickDay}
