@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAuthResponse } from '../../testing/createTestStores';
+import { fillField } from '../../testing/mealScreens';
 import { renderApp } from '../../testing/renderApp';
 
 const CURRENT_YEAR = new Date().getFullYear();
@@ -58,6 +59,17 @@ test('offers sign-in with the email that is already taken', async () => {
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ann@example.com');
+});
+
+test('withdraws the offer of sign-in when the email changes', async () => {
+  const { server } = await openSignUp();
+  server.respond('POST /auth/signup', createRefusal(409, 'email_taken'));
+  submitForm();
+  await screen.findByRole('button', { name: 'Sign in instead' });
+
+  await fillField('Email', 'other@example.com');
+
+  expect(screen.queryByRole('button', { name: 'Sign in instead' })).toBeNull();
 });
 
 test('sends the same values again after a network failure', async () => {

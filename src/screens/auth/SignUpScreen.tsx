@@ -1,3 +1,5 @@
+import { useFormState } from 'react-hook-form';
+
 import { signUp } from '../../api/auth';
 import { TextButton } from '../../components/ui/TextButton';
 import { strings } from '../../i18n';
@@ -24,6 +26,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
       await startSession(response);
     },
   });
+  const { errors } = useFormState({ control: form.control, name: 'email' });
 
   return (
     <AuthScreen
@@ -40,7 +43,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      {form.formState.errors.email?.type === 'email_taken' && (
+      {errors.email?.type === 'email_taken' && (
         <TextButton
           label={strings.auth.signUp.signInInstead}
           isCompact

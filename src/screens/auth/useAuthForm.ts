@@ -25,24 +25,30 @@ export function useAuthForm<Values extends FieldValues, Output extends FieldValu
   fieldsByErrorCode = {},
   onSubmit,
 }: AuthFormOptions<Values, Output>) {
-  const form = useForm<Values, unknown, Output>({
+  const { control, formState, getValues, handleSubmit, setError, setFocus } = useForm<
+    Values,
+    unknown,
+    Output
+  >({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isSubmitting } = formState;
 
-  const submitValues = form.handleSubmit(async (values) => {
+  const submitValues = handleSubmit(async (values) => {
     try {
       await onSubmit(values);
     } catch (error) {
       const code = error instanceof ApiError ? error.code : undefined;
       const field = code && fieldsByErrorCode[code];
-      form.setError(field ?? 'root.server', { type: code, message: getErrorText(error) });
+      setError(field ?? 'root.server', { type: code, message: getErrorText(error) });
     }
   });
 
   return {
-    ...form,
+    control,
+    getValues,
+    setFocus,
     isSubmitting,
     errorText: errors.root?.server?.message,
     submit: () => {

@@ -10,16 +10,16 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useAccount } from '../../store/sessionHooks';
 import { createStyles } from '../../theme/createStyles';
 import { radii, spacing } from '../../theme/tokens';
-import { isEntitlementCurrent } from '../paywall/useProGate';
+import { useIsPro } from '../paywall/useProGate';
 import { useSyncSummary } from './useSyncSummary';
 
 /** Who is signed in, their plan and the sync status. It opens the sync details. */
 export function AccountCard() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { email = strings.settings.appleAccount, entitlement } = useAccount();
+  const { email = strings.settings.appleAccount } = useAccount();
   const { condition, summary } = useSyncSummary();
-  const isPro = isEntitlementCurrent(entitlement);
+  const isPro = useIsPro();
   const planName = strings.settings.subscription[isPro ? 'pro' : 'free'];
   const needsAttention = condition === 'expired' || condition === 'rejected';
   const badge = (

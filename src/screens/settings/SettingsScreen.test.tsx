@@ -9,6 +9,8 @@ const SETTINGS_ROUTE = { name: 'Tabs', params: { screen: 'Settings' } } as const
 const pressButton = (name: string | RegExp) =>
   fireEvent.press(screen.getByRole('button', { name }));
 
+afterEach(() => jest.restoreAllMocks());
+
 test('shows the latest weight in the units that are chosen', async () => {
   await renderApp({ route: SETTINGS_ROUTE, weights: [{ date: '2027-01-04', kg: 72 }] });
   pressButton('Units, Metric');
@@ -25,6 +27,21 @@ test('applies the appearance to native views at once', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
 
   await waitFor(() => expect(services.systemSettings.getColorScheme()).toBe('dark'));
+});
+
+test('offers Pro again when it expires while the app is in the background', async () => {
+  const expiresAtMs = Date.now() + 3_600_000;
+  const entitlement = { pro: true, expiresAt: new Date(expiresAtMs).toISOString() };
+  const { services } = await renderApp({
+    route: SETTINGS_ROUTE,
+    account: { entitlement },
+  });
+  act(() => services.lifecycle.setForeground(false));
+  jest.spyOn(Date, 'now').mockReturnValue(expiresAtMs + 1);
+
+  act(() => services.lifecycle.setForeground(true));
+
+  expect(screen.getByText('Get Mealjot Pro')).toBeOnTheScreen();
 });
 
 test('withdraws the AI consent', async () => {

@@ -6,7 +6,7 @@ import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { useAccount } from '../../store/sessionHooks';
-import { isEntitlementCurrent } from '../paywall/useProGate';
+import { useIsPro } from '../paywall/useProGate';
 import { LinkRow } from './LinkRow';
 
 export function SubscriptionSection() {
@@ -16,7 +16,7 @@ export function SubscriptionSection() {
   const { formatDate } = useFormatters();
   const { entitlement, freeEstimateUsed } = useAccount();
   const { plan, expiresAt } = entitlement;
-  const isPro = isEntitlementCurrent(entitlement);
+  const isPro = useIsPro();
   const endDate =
     expiresAt && formatDate(toLocalDate(new Date(expiresAt)), 'shortWithYear');
   const freeEstimateStatus = freeEstimateUsed

@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { strings } from '../../../i18n';
 import { useAccount, useIsOnline } from '../../../store/sessionHooks';
-import { isEntitlementCurrent } from '../../paywall/useProGate';
+import { useIsPro } from '../../paywall/useProGate';
 import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface AddMealFooterProps {
@@ -24,7 +24,8 @@ export function AddMealFooter({
   onLogManually,
   onCancel,
 }: AddMealFooterProps) {
-  const { freeEstimateUsed, entitlement } = useAccount();
+  const { freeEstimateUsed } = useAccount();
+  const isPro = useIsPro();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactLayout();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -32,7 +33,7 @@ export function AddMealFooter({
   const buttonStyle = isCompact && styles.compactButton;
   return (
     <>
-      {!isEntitlementCurrent(entitlement) && !isEstimating && !isKeyboardVisible && (
+      {!isPro && !isEstimating && !isKeyboardVisible && (
         <Text variant="caption" color="textMuted" isCentered>
           {freeEstimateUsed ? text.proNeeded : text.freeEstimate}
         </Text>
