@@ -16,7 +16,6 @@ import { spacing } from '../../theme/tokens';
 import { DayHeader } from './DayHeader';
 import type { JournalFilter, JournalRow } from './journalRows';
 import { MealCell } from './MealCell';
-import { useGradualRows } from './useGradualRows';
 import { useJournalRows } from './useJournalRows';
 
 interface JournalListProps {
@@ -43,9 +42,8 @@ export function JournalList({
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
   const { kcal: targetKcal } = useTargets();
-  const { rows, loadNextPage } = useJournalRows(months, filter, favoriteNames);
+  const { rows, isEmpty, loadNextPage } = useJournalRows(months, filter, favoriteNames);
   const listRef = useRef<FlashListRef<JournalRow>>(null);
-  const { revealedRows, isComplete } = useGradualRows(rows);
   const { empty, noResults } = strings.journal;
 
   useScrollToTop(listRef);
@@ -97,19 +95,19 @@ export function JournalList({
   return (
     <FlashList
       ref={listRef}
-      data={revealedRows}
+      data={rows}
       drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      onEndReached={isComplete ? loadNextPage : undefined}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       // New meals arrive at the top and must be visible there.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListEmptyComponent={isLoaded && rows.length === 0 ? emptyState : null}
+      ListEmptyComponent={isLoaded && isEmpty ? emptyState : null}
       ListFooterComponent={isLoaded ? null : MealRowSkeleton}
     />
   );

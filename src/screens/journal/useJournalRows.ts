@@ -4,6 +4,7 @@ import { processInSlices } from '../../hooks/processInSlices';
 import type { FavoriteNames } from '../../hooks/useFavoriteNames';
 import type { MealMonth } from '../../store/journalHooks';
 import { getMonthIndex, listJournalRows, type JournalFilter } from './journalRows';
+import { useGradualRows } from './useGradualRows';
 
 const DAYS_PER_PAGE = 30;
 
@@ -15,14 +16,19 @@ export function useJournalRows(
   const [paging, setPaging] = useState({ filter, dayCount: DAYS_PER_PAGE });
   const dayCount = paging.filter === filter ? paging.dayCount : DAYS_PER_PAGE;
   const { rows, hasMore } = listJournalRows(months, filter, favoriteNames, dayCount);
+  const { revealedRows, isComplete } = useGradualRows(rows);
 
   // Indexes ahead, so that the first keystroke of a search does not index ten years.
-  useEffect(() => processInSlices(months, getMonthIndex), [months]);
+  useEffect(() => {
+    if (isComplete) return processInSlices(months, getMonthIndex);
+  }, [months, isComplete]);
 
   return {
-    rows,
+    rows: revealedRows,
+    isEmpty: rows.length === 0,
     loadNextPage: () => {
-      if (hasMore) setPaging({ filter, dayCount: dayCount + DAYS_PER_PAGE });
+      if (hasMore && isComplete)
+        setPaging({ filter, dayCount: dayCount + DAYS_PER_PAGE });
     },
   };
 }
