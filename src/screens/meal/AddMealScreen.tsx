@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
@@ -20,7 +20,8 @@ export function AddMealScreen({ route }: ScreenProps<'AddMeal'>) {
 
   const loadDraft = useCallback(() => {
     openDraft(date).then(
-      () => setStatus('ready'),
+      // The screen slides in with its header while the form renders.
+      () => startTransition(() => setStatus('ready')),
       () => setStatus('failed'),
     );
   }, [openDraft, date]);
