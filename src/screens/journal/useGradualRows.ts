@@ -1,20 +1,20 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const ROWS_PER_RENDER = 3;
-/** Fills a tall phone and the list's draw distance. */
-const GRADUAL_ROW_COUNT = 15;
+/** The first step measures the list, and the second gives FlashList its row heights. */
+const ROW_COUNT_BY_STEP = [0, 2, 8];
 
 /**
- * Passes the first screenful of `rows` to a new list a few at a time. Given all at once,
- * FlashList renders and measures them in one task that input cannot interrupt.
+ * Passes `rows` to a new list in steps, each an interruptible render. Given all at once,
+ * FlashList renders and measures a whole screenful in one task.
  */
 export function useGradualRows<Row>(rows: readonly Row[]) {
-  const [rowCount, setRowCount] = useState(0);
-  const isComplete = rowCount > GRADUAL_ROW_COUNT;
+  const [stepIndex, setStepIndex] = useState(0);
+  const rowCount = ROW_COUNT_BY_STEP[stepIndex];
+  const isComplete = rowCount === undefined;
 
   useEffect(() => {
-    if (!isComplete) startTransition(() => setRowCount(rowCount + ROWS_PER_RENDER));
-  }, [rowCount, isComplete]);
+    if (!isComplete) startTransition(() => setStepIndex(stepIndex + 1));
+  }, [stepIndex, isComplete]);
 
   return { revealedRows: isComplete ? rows : rows.slice(0, rowCount), isComplete };
 }
