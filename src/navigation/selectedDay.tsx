@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useState, type ReactNode } from
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { toLocalDate, type LocalDate } from '../domain/dates';
+import { useCurrentDate } from '../hooks/useCurrentDate';
 import { useAppNavigation } from './routes';
 
 /** Without a date, the Today tab follows the current day past midnight. */
@@ -24,8 +25,10 @@ export function useSelectedDayStore(): SelectedDayStore {
   return store;
 }
 
-export function useSelectedDate(): LocalDate | undefined {
-  return useStore(useSelectedDayStore(), (state) => state.date);
+/** The day that the Today tab shows. */
+export function useSelectedDate(): LocalDate {
+  const currentDate = useCurrentDate();
+  return useStore(useSelectedDayStore(), (state) => state.date) ?? currentDate;
 }
 
 export function useDaySelection() {

@@ -3,21 +3,20 @@ import { useDeferredValue } from 'react';
 import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { MenuGroup } from '../../components/ui/MenuGroup';
-import type { LocalDate } from '../../domain/dates';
 import { MEAL_TYPES } from '../../domain/records';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useSelectedDayStore } from '../../navigation/selectedDay';
+import { useSelectedDate, useSelectedDayStore } from '../../navigation/selectedDay';
 import { useMealsInRange } from '../../store/journalHooks';
 import { MealSection } from './MealSection';
 
-/** The meals of `date`, grouped by meal type. */
-export function DayMeals({ date }: { date: LocalDate }) {
+/** The meals of the selected day, grouped by meal type. */
+export function DayMeals() {
   const navigation = useAppNavigation();
   const selectedDayStore = useSelectedDayStore();
   // The ring answers a change of day first, and the meals follow in an interruptible render.
-  const listDate = useDeferredValue(date);
-  const { meals, isLoaded } = useMealsInRange(listDate, listDate);
+  const date = useDeferredValue(useSelectedDate());
+  const { meals, isLoaded } = useMealsInRange(date, date);
   const { empty } = strings.today;
 
   if (meals.length > 0) {
