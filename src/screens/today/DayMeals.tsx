@@ -1,21 +1,18 @@
-import { useDeferredValue } from 'react';
-
 import { MealRowSkeleton } from '../../components/nutrition/MealRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { MenuGroup } from '../../components/ui/MenuGroup';
+import type { LocalDate } from '../../domain/dates';
 import { MEAL_TYPES } from '../../domain/records';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useSelectedDate, useSelectedDayStore } from '../../navigation/selectedDay';
+import { useSelectedDayStore } from '../../navigation/selectedDay';
 import { useMealsInRange } from '../../store/journalHooks';
 import { MealSection } from './MealSection';
 
-/** The meals of the selected day, grouped by meal type. */
-export function DayMeals() {
+/** The meals of `date`, grouped by meal type. */
+export function DayMeals({ date }: { date: LocalDate }) {
   const navigation = useAppNavigation();
   const selectedDayStore = useSelectedDayStore();
-  // The ring answers a change of day first, and the meals follow in an interruptible render.
-  const date = useDeferredValue(useSelectedDate());
   const { meals, isLoaded } = useMealsInRange(date, date);
   const { empty } = strings.today;
 

@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { NumberText, Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
+import type { LocalDate } from '../../domain/dates';
 import { calculateMacroShares, MACROS, sumMealNutrients } from '../../domain/nutrition';
 import { useFormatters } from '../../hooks/useFormatters';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
-import { useSelectedDate } from '../../navigation/selectedDay';
 import { useDayMeals, useTargets } from '../../store/journalHooks';
 import { sizes, spacing } from '../../theme/tokens';
 import { CalorieRing } from './CalorieRing';
@@ -17,12 +17,12 @@ const NARROW_WINDOW_WIDTH = 375;
 const NARROW_RING_SIZE = 98;
 const MIN_BAR_WIDTH = 118;
 
-export function DayTotalsCard() {
+export function DayTotalsCard({ date }: { date: LocalDate }) {
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { formatNumber, formatKcal } = useFormatters();
   const targets = useTargets();
-  const totals = sumMealNutrients(useDayMeals(useSelectedDate()));
+  const totals = sumMealNutrients(useDayMeals(date));
   const isNarrow = width < NARROW_WINDOW_WIDTH;
   const shares = calculateMacroShares(totals);
   return (

@@ -3,8 +3,7 @@ import { Screen } from '../../components/ui/Screen';
 import { strings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { useSession } from '../../store/sessionHooks';
-import { DayMeals } from './DayMeals';
-import { DayTotalsCard } from './DayTotalsCard';
+import { DayContent } from './DayContent';
 import { TodayHeader } from './TodayHeader';
 import { WeekStrip } from './WeekStrip';
 
@@ -24,8 +23,7 @@ export function TodayScreen() {
         />
       )}
       <WeekStrip />
-      <DayTotalsCard />
-      <DayMeals />
+      <DayContent />
     </Screen>
   );
 }
