@@ -1,9 +1,7 @@
-import { Banner } from '../../components/ui/Banner';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { strings } from '../../i18n';
-import { useAppNavigation } from '../../navigation/routes';
-import { useSession } from '../../store/sessionHooks';
+import { SessionExpiredBanner } from '../sync/SessionExpiredBanner';
 import { AccountCard } from './AccountCard';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
@@ -12,19 +10,10 @@ import { PreferencesSection } from './PreferencesSection';
 import { SubscriptionSection } from './SubscriptionSection';
 
 export function SettingsScreen() {
-  const navigation = useAppNavigation();
-  const { status } = useSession();
-  const { message, action } = strings.today.sessionExpired;
   return (
     <Screen header={<TabHeader title={strings.settings.title} />}>
       <AccountCard />
-      {status === 'expired' && (
-        <Banner
-          icon="lock-closed"
-          message={message}
-          action={{ label: action, onPress: () => navigation.navigate('SignIn') }}
-        />
-      )}
+      <SessionExpiredBanner />
       <PersonalSection />
       <PreferencesSection />
       <DataSection />
