@@ -26,7 +26,7 @@ interface JournalListProps {
   onClearFilter: () => void;
 }
 
-/** FlashList's default on phones. Its default in a browser is twice this. */
+/** The height of rows to render beyond the viewport. FlashList's default varies by platform. */
 const DRAW_DISTANCE = 250;
 
 const getRowKey = (row: JournalRow) => row.key;
