@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MenuGroup } from '../../../components/ui/MenuGroup';
@@ -33,6 +33,8 @@ export function ItemList({ items, onChange }: ItemListProps) {
   const [openItem, setOpenItem] = useState<OpenItem | undefined>(() =>
     items.length === 0 ? { itemId: createId() } : undefined,
   );
+  // The screen slides in without waiting for the editor's fields.
+  const isFirstFrame = useDeferredValue(false, true);
   const editItem = useCallback(
     (item: MealItem) => setOpenItem({ itemId: item.id, initialItem: item }),
     [],
@@ -76,7 +78,7 @@ export function ItemList({ items, onChange }: ItemListProps) {
           />
         )}
       </MenuGroup>
-      {openItem && (
+      {openItem && !isFirstFrame && (
         <ItemSheet
           key={openItem.itemId}
           {...openItem}

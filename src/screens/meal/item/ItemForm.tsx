@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Food } from '../../../api/foods';
@@ -64,7 +64,7 @@ function NameSearch({ itemForm, autoFocus, children }: NameSearchProps) {
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('kcal')}
-        onFocus={() => setHasFocusedName(true)}
+        onFocus={() => startTransition(() => setHasFocusedName(true))}
         onChangeText={(name) => {
           setSearchText(name);
           itemForm.handleNameChange();
