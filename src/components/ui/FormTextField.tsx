@@ -4,6 +4,8 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import type { BlurEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -27,19 +29,22 @@ export function FormTextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange: setValue, onBlur: markTouched },
     fieldState,
   } = useController({ control, name });
+  // Stable handlers let a keystroke render only the fields whose value it changes.
+  const handleChangeText = useLatestCallback((text: string) => {
+    setValue(text);
+    onChangeText?.(text);
+  });
+  const handleBlur = useLatestCallback((event: BlurEvent) => {
+    markTouched();
+    onBlur?.(event);
+  });
   return (
     <TextField
       ref={ref}
       value={value}
       error={fieldState.error?.message}
-      onChangeText={(text) => {
-        setValue(text);
-        onChangeText?.(text);
-      }}
-      onBlur={(event) => {
-        markTouched();
-        onBlur?.(event);
-      }}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
       {...props}
     />
   );

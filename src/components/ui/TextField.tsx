@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '../../theme/createStyles';
@@ -15,7 +15,7 @@ export interface TextFieldProps extends Omit<InputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   error,
   isErrorTextHidden,
@@ -63,7 +63,7 @@ export function TextField({
       {!!error && !isErrorTextHidden && <FieldError message={error} />}
     </View>
   );
-}
+});
 
 const DEFAULT_LABEL_HEIGHT = 16;
 /** Beyond this, the label of a half-width field loses its unit. */

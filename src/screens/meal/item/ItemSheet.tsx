@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton } from '../../../components/ui/IconButton';
 import { Sheet } from '../../../components/ui/Sheet';
@@ -30,23 +31,26 @@ export function ItemSheet({
   const isEditedRef = useRef(false);
   const text = strings.meal.item;
 
-  function handleEdit(item: MealItem | undefined) {
+  // An edit renders the parent with new callbacks, which would render the sheet a second time.
+  const closeSheet = useLatestCallback(onClose);
+
+  const handleEdit = useLatestCallback((item: MealItem | undefined) => {
     isEditedRef.current = true;
     if (item) onChange(item);
-  }
+  });
 
-  async function dismissSheet() {
+  const dismissSheet = useLatestCallback(async () => {
     if (isEditedRef.current) {
       if (!(await requestDiscardConfirmation())) return;
       onDiscard();
     }
     onClose();
-  }
+  });
 
-  function deleteItem() {
+  const deleteItem = useLatestCallback(() => {
     onDelete();
     onClose();
-  }
+  });
 
   return (
     <Sheet
@@ -68,7 +72,7 @@ export function ItemSheet({
         itemId={itemId}
         initialItem={initialItem}
         onEdit={handleEdit}
-        onDone={onClose}
+        onDone={closeSheet}
       />
     </Sheet>
   );
