@@ -57,5 +57,5 @@ export function AuthScreen({
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
-  end: { marginTop: 'auto', marginBottom: -spacing.block },
+  end: { marginTop: 'auto' },
 });
