@@ -30,7 +30,8 @@ interface JournalListProps {
 const DRAW_DISTANCE = 250;
 
 const getRowKey = (row: JournalRow) => row.key;
-const getRowType = (row: JournalRow) => row.type;
+// A cell that is recycled within one meal type keeps its icon tile.
+const getRowType = (row: JournalRow) => (row.type === 'day' ? 'day' : row.meal.mealType);
 
 export function JournalList({
   months,
