@@ -1,4 +1,10 @@
-import { startTransition, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Food } from '../../../api/foods';
