@@ -146,6 +146,17 @@ test('a meal added while Today shows yesterday is saved there', async ({ page })
   await expect(getButton(page, /^Egg and toast, 222 kcal/)).toBeVisible();
 });
 
+test('a focused day picker still works after its sheet shrinks', async ({ page }) => {
+  await openApp(page, await createTestUser());
+  await getButton(page, 'Pick a day').click();
+  await page.getByLabel('Date', { exact: true }).fill('2020-03-04');
+
+  await page.setViewportSize({ width: 320, height: 240 });
+  await getButton(page, 'Show day').click();
+
+  await expect(page.getByRole('heading', { name: 'Wed, Mar 4, 2020' })).toBeVisible();
+});
+
 test('Add left open overnight logs to the new day', async ({ page }) => {
   await page.clock.install({ time: '2027-01-05T19:00:00Z' });
   await openApp(page, await createTestUser());

@@ -33,6 +33,8 @@ export function PreviewDateTimePicker(props: DateTimePickerProps) {
       min={formatLimit(minimumDate)}
       max={formatLimit(maximumDate)}
       onChange={(event) => handleChange(event.target)}
+      // FormScrollView calls measureLayout on a focused descendant, which an HTML input lacks.
+      onFocus={(event) => event.stopPropagation()}
       onBlur={() => setTypedText(undefined)}
       style={{
         boxSizing: 'border-box',
