@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MenuGroup } from '../../../components/ui/MenuGroup';
@@ -7,6 +7,7 @@ import { TextButton } from '../../../components/ui/TextButton';
 import { showToast } from '../../../components/ui/toast';
 import { createId } from '../../../domain/ids';
 import { LIMITS, type MealItem } from '../../../domain/records';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { strings } from '../../../i18n';
 import { spacing } from '../../../theme/tokens';
 import { ItemSheet } from '../item/ItemSheet';
@@ -34,7 +35,7 @@ export function ItemList({ items, onChange }: ItemListProps) {
     items.length === 0 ? { itemId: createId() } : undefined,
   );
   // The screen slides in without waiting for the editor's fields.
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
   const editItem = useCallback(
     (item: MealItem) => setOpenItem({ itemId: item.id, initialItem: item }),
     [],
