@@ -146,7 +146,7 @@ test('a meal added while Today shows yesterday is saved there', async ({ page })
   await expect(getButton(page, /^Egg and toast, 222 kcal/)).toBeVisible();
 });
 
-test('a focused day picker still works after its sheet shrinks', async ({ page }) => {
+test('a focused day picker selects a day after a resize', async ({ page }) => {
   await openApp(page, await createTestUser());
   await getButton(page, 'Pick a day').click();
   await page.getByLabel('Date', { exact: true }).fill('2020-03-04');
